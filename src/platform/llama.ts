@@ -1,0 +1,1 @@
+export { initLlama } from "llama.rn";
