@@ -1,0 +1,3 @@
+const still = () => {};
+
+export const haptics = { press: still, swipe: still, success: still };
