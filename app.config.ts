@@ -1,6 +1,12 @@
 import type { ExpoConfig } from "expo/config";
+import type { BundleRequest } from "./plugins/withBundledFiles";
 
 const APP_ID = process.env.HEARTH_APP_ID ?? "app.hearth.assistant";
+
+// scripts/phone.ts sets this. Without it the config loads, but no native project can be generated.
+const bundleRequest: BundleRequest = process.env.HEARTH_BUNDLE
+	? JSON.parse(process.env.HEARTH_BUNDLE)
+	: { sets: {}, assetPacks: false };
 
 const microphonePermission =
 	"Hearth records while you hold the microphone button. Audio stays on this phone.";
@@ -18,6 +24,7 @@ const config: ExpoConfig = {
 	web: { output: "single", favicon: "./assets/favicon.png" },
 	ios: {
 		bundleIdentifier: APP_ID,
+		appleTeamId: process.env.HEARTH_APPLE_TEAM,
 		icon: { light: "./assets/icon.png", dark: "./assets/icon-dark.png" },
 		config: { usesNonExemptEncryption: false },
 		entitlements: {
@@ -41,6 +48,7 @@ const config: ExpoConfig = {
 			"android.permission.SYSTEM_ALERT_WINDOW",
 			"android.permission.READ_EXTERNAL_STORAGE",
 			"android.permission.WRITE_EXTERNAL_STORAGE",
+			"android.permission.ACCESS_WIFI_STATE",
 			"android.permission.USE_BIOMETRIC",
 			"android.permission.USE_FINGERPRINT",
 		],
@@ -75,6 +83,17 @@ const config: ExpoConfig = {
 			},
 		],
 		["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+		[
+			"expo-build-properties",
+			{
+				// Before Android 10 the camera needs the storage permission. llama.rn has no 32-bit build.
+				android: { minSdkVersion: 29, buildArchs: ["arm64-v8a"], networkInspector: false },
+				ios: { networkInspector: false },
+			},
+		],
+		"./plugins/withLlamaFromSource.ts",
+		"./plugins/withoutAndroidBackup.ts",
+		["./plugins/withBundledFiles.ts", bundleRequest],
 	],
 };
 
