@@ -35,12 +35,12 @@ export const modelFiles = {
 		},
 	},
 	"smolvlm-256m": {
-		weights: { name: "SmolVLM-256M-Instruct-Q8_0.gguf", bytes: 0 },
-		projector: { name: "mmproj-SmolVLM-256M-Q8_0.gguf", bytes: 0 },
+		weights: { name: "SmolVLM-256M-Instruct-Q8_0.gguf", bytes: 175_052_992 },
+		projector: { name: "mmproj-SmolVLM-256M-Q8_0.gguf", bytes: 103_768_448 },
 	},
 	"tiny-qwen3.5": {
-		weights: { name: "tiny-qwen3.5.gguf", bytes: 0 },
-		projector: { name: "mmproj-tiny-qwen3.5.gguf", bytes: 0 },
+		weights: { name: "tiny-qwen3.5.gguf", bytes: 3_132_704 },
+		projector: { name: "mmproj-tiny-qwen3.5.gguf", bytes: 990_080 },
 	},
 } satisfies Record<string, ModelFiles>;
 
