@@ -1,0 +1,83 @@
+import { createStore } from "zustand/vanilla";
+import { fold } from "@/src/text/fold";
+import type { Database, Sql } from "./Database";
+import type { PhotoStore } from "./PhotoStore";
+import type { Conversation } from "./records";
+import { insertRow } from "./rows";
+
+export type ChatSummary = Conversation & {
+	/** The start of the last message, or in a search the text that matched. */
+	preview: string;
+	/** In a search, the message that matched. */
+	matchId?: string | null;
+};
+
+const COLUMNS = "c.id, c.title, c.createdAt, c.updatedAt, c.messageCount";
+const NEWEST_FIRST = "ORDER BY c.updatedAt DESC, c.id DESC LIMIT $limit";
+const LAST_MESSAGE = `(
+	SELECT substr(text, 1, 300) FROM messages
+	WHERE conversationId = c.id AND role != 'tool' AND text != '' ORDER BY seq DESC LIMIT 1)`;
+
+export function insertChat(sql: Sql, chat: Omit<Conversation, "messageCount">) {
+	return insertRow(sql, "conversations", { ...chat, folded: fold(chat.title) }, "ON CONFLICT DO NOTHING");
+}
+
+export class ChatStore {
+	/** Counts the changes that a list of chats would show. */
+	readonly revision = createStore(() => 0);
+
+	constructor(
+		private readonly database: Database,
+		private readonly photos: PhotoStore,
+	) {}
+
+	changed(): void {
+		this.revision.setState((count) => count + 1);
+	}
+
+	find(id: string): Promise<Conversation | null> {
+		return this.database.read((sql) =>
+			sql.getFirstAsync<Conversation>(`SELECT ${COLUMNS} FROM conversations c WHERE id = ?`, [id]),
+		);
+	}
+
+	/** The newest chats; with a query, those whose title, messages or photos' text hold it. */
+	list(query: string, limit: number): Promise<ChatSummary[]> {
+		const $query = fold(query).trim();
+		return this.database.read((sql) =>
+			$query
+				? sql.getAllAsync<ChatSummary>(SEARCH, { $query, $limit: limit })
+				: sql.getAllAsync<ChatSummary>(
+						`SELECT ${COLUMNS}, coalesce(${LAST_MESSAGE}, '') AS preview FROM conversations c ${NEWEST_FIRST}`,
+						{ $limit: limit },
+					),
+		);
+	}
+
+	async rename(id: string, title: string): Promise<void> {
+		await this.database.write((sql) =>
+			sql.runAsync("UPDATE conversations SET title = ?, folded = ? WHERE id = ?", [title, fold(title), id]),
+		);
+		this.changed();
+	}
+
+	async remove(id: string): Promise<void> {
+		await this.photos.erase((sql) => sql.runAsync("DELETE FROM conversations WHERE id = ?", [id]));
+		this.changed();
+	}
+}
+
+// It walks the chats newest first, so a common word stops early however many chats there are.
+const SEARCH = `
+	SELECT ${COLUMNS}, m.id AS matchId,
+		coalesce(iif(instr(m.folded, $query), m.text, a.reading ->> 'text'), ${LAST_MESSAGE}, '') AS preview
+	FROM conversations c
+	LEFT JOIN messages m ON m.seq = (
+		SELECT seq FROM messages
+		WHERE conversationId = c.id AND role != 'tool' AND (
+			instr(folded, $query) OR (
+				attachmentId IS NOT NULL AND instr((SELECT folded FROM attachments WHERE id = attachmentId), $query)))
+		ORDER BY seq DESC LIMIT 1)
+	LEFT JOIN attachments a ON a.id = m.attachmentId
+	WHERE m.id IS NOT NULL OR instr(c.folded, $query)
+	${NEWEST_FIRST}`;

@@ -1,0 +1,82 @@
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import PQueue from "p-queue";
+import { causeOf, Refusal } from "@/src/refusal";
+import { migrations } from "./migrations";
+
+export type Sql = Pick<SQLiteDatabase, "runAsync" | "getAllAsync" | "getFirstAsync" | "execAsync">;
+
+/**
+ * One connection, used by one caller at a time. expo-sqlite's transactions do not exclude each other,
+ * and its exclusive kind opens a second connection, on which cascades are off.
+ */
+export class Database {
+	private readonly queue = new PQueue({ concurrency: 1 });
+
+	private constructor(private readonly connection: SQLiteDatabase) {}
+
+	/** Rejects, leaving the file as it is, when it is damaged or comes from a newer release. */
+	static async open(): Promise<Database> {
+		const database = new Database(await openDatabaseAsync("hearth.db").catch(refuse));
+		try {
+			await database.prepare();
+			return database;
+		} catch (failure) {
+			await database.close();
+			return refuse(failure);
+		}
+	}
+
+	read<T>(query: (sql: Sql) => Promise<T>): Promise<T> {
+		return this.queue.add(() => query(this.connection)).catch(refuse);
+	}
+
+	/** All of `change` is stored, or none of it. */
+	write<T>(change: (sql: Sql) => Promise<T>): Promise<T> {
+		return this.read(async (sql) => {
+			await sql.execAsync("BEGIN IMMEDIATE");
+			try {
+				const result = await change(sql);
+				await sql.execAsync("COMMIT");
+				return result;
+			} catch (failure) {
+				// SQLite has already rolled back after a full disk, and that is the failure to report.
+				await sql.execAsync("ROLLBACK").catch(() => {});
+				throw failure;
+			}
+		});
+	}
+
+	/** Empties the write-ahead log, which holds deleted text until then. */
+	scrub(): Promise<void> {
+		return this.read((sql) => sql.execAsync("PRAGMA wal_checkpoint(TRUNCATE)"));
+	}
+
+	close(): Promise<void> {
+		return this.queue.add(() => this.connection.closeAsync());
+	}
+
+	private async prepare(): Promise<void> {
+		const found = await this.connection.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
+		const format = found?.user_version ?? 0;
+		if (format > migrations.length) {
+			throw new Refusal("Your data was saved by a newer version of Hearth. Update the app to open it.");
+		}
+		await this.connection.execAsync(
+			"PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON",
+		);
+		for (const [from, step] of migrations.entries()) {
+			if (from >= format) await this.write((sql) => sql.execAsync(`${step}; PRAGMA user_version = ${from + 1}`));
+		}
+	}
+}
+
+const KNOWN_FAILURES: [RegExp, string][] = [
+	[/disk is full|SQLITE_FULL|ENOSPC|quota/i, "Storage is full, so this was not saved. Free some space and try again."],
+	[/malformed|not a database|corrupt/i, "Your data file is damaged. Hearth has left it as it is."],
+	[/access handle|invalid vfs state/i, "Hearth is open in another tab. Close that one, then reload this one."],
+];
+
+function refuse(failure: unknown): never {
+	const known = KNOWN_FAILURES.find(([pattern]) => pattern.test(causeOf(failure)));
+	throw known ? new Refusal(known[1], { cause: failure }) : failure;
+}

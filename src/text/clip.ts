@@ -1,0 +1,25 @@
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+
+/** The first `length` characters as a reader counts them, so that no emoji or accent is split. */
+export function firstCharacters(text: string, length: number): string {
+	let kept = "";
+	let count = 0;
+	for (const character of splitGraphemes(text)) {
+		if (count++ === length) break;
+		kept += character;
+	}
+	return kept;
+}
+
+/** The longest start of `text` that takes at most `units` UTF-16 units and splits no character. */
+export function clipToUnits(text: string, units: number): string {
+	if (text.length <= units) return text;
+	let end = 0;
+	for (const character of splitGraphemes(text)) {
+		if (end + character.length > units) break;
+		end += character.length;
+	}
+	return text.slice(0, end);
+}
+
+export const oneLine = (text: string): string => text.replace(/\s+/g, " ").trim();
