@@ -65,15 +65,22 @@ export class Database {
 			"PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON",
 		);
 		for (const [from, step] of migrations.entries()) {
-			if (from >= format) await this.write((sql) => sql.execAsync(`${step}; PRAGMA user_version = ${from + 1}`));
+			if (from >= format)
+				await this.write((sql) => sql.execAsync(`${step}; PRAGMA user_version = ${from + 1}`));
 		}
 	}
 }
 
 const KNOWN_FAILURES: [RegExp, string][] = [
-	[/disk is full|SQLITE_FULL|ENOSPC|quota/i, "Storage is full, so this was not saved. Free some space and try again."],
+	[
+		/disk is full|SQLITE_FULL|ENOSPC|quota/i,
+		"Storage is full, so this was not saved. Free some space and try again.",
+	],
 	[/malformed|not a database|corrupt/i, "Your data file is damaged. Hearth has left it as it is."],
-	[/access handle|invalid vfs state/i, "Hearth is open in another tab. Close that one, then reload this one."],
+	[
+		/access handle|invalid vfs state/i,
+		"Hearth is open in another tab. Close that one, then reload this one.",
+	],
 ];
 
 function refuse(failure: unknown): never {

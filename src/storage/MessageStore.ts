@@ -23,11 +23,20 @@ export type AppendOptions = {
 };
 
 export function insertMessage(sql: Sql, { webResults, details, ...message }: Message) {
-	const row = { ...message, folded: fold(message.text), webResults: toJson(webResults), details: toJson(details) };
+	const row = {
+		...message,
+		folded: fold(message.text),
+		webResults: toJson(webResults),
+		details: toJson(details),
+	};
 	return insertRow(sql, "messages", row, "ON CONFLICT (id) DO NOTHING");
 }
 
-export async function selectMessages(sql: Sql, where: string, values: SQLiteBindValue[]): Promise<StoredMessage[]> {
+export async function selectMessages(
+	sql: Sql,
+	where: string,
+	values: SQLiteBindValue[],
+): Promise<StoredMessage[]> {
 	const rows = await sql.getAllAsync<Row>(
 		`SELECT seq, id, conversationId, role, text, attachmentId, source, status, tokenCount, countedBy, createdAt,
 			webResults, details, ${photoOf("attachmentId")} AS photo
@@ -67,22 +76,23 @@ export class MessageStore {
 	}
 
 	async lastWithPhoto(chatId: string): Promise<StoredMessage | undefined> {
-		return (await this.select("conversationId = ? AND attachmentId IS NOT NULL ORDER BY seq DESC LIMIT 1", [chatId]))[0];
+		return (
+			await this.select("conversationId = ? AND attachmentId IS NOT NULL ORDER BY seq DESC LIMIT 1", [chatId])
+		)[0];
 	}
 
 	/** Adds messages to the end of a chat, in one step with all that `options` asks for. */
-	async append(
-		chatId: string,
-		messages: Message[],
-		options: AppendOptions,
-	): Promise<StoredMessage[]> {
+	async append(chatId: string, messages: Message[], options: AppendOptions): Promise<StoredMessage[]> {
 		const { title, replacing, also } = options;
 		const now = new Date().toISOString();
 		const change = async (sql: Sql) => {
 			await insertChat(sql, { id: chatId, title, createdAt: now, updatedAt: now });
 			await sql.runAsync("UPDATE conversations SET updatedAt = ? WHERE id = ?", [now, chatId]);
 			if (replacing) {
-				await sql.runAsync("DELETE FROM messages WHERE conversationId = ? AND seq >= ?", [chatId, replacing.seq]);
+				await sql.runAsync("DELETE FROM messages WHERE conversationId = ? AND seq >= ?", [
+					chatId,
+					replacing.seq,
+				]);
 			}
 			await also?.(sql);
 			for (const message of messages) await insertMessage(sql, message);
@@ -118,7 +128,9 @@ export class MessageStore {
 
 	async remove(ids: string[]): Promise<void> {
 		await this.photos.erase((sql) =>
-			sql.runAsync("DELETE FROM messages WHERE id IN (SELECT value FROM json_each(?))", [JSON.stringify(ids)]),
+			sql.runAsync("DELETE FROM messages WHERE id IN (SELECT value FROM json_each(?))", [
+				JSON.stringify(ids),
+			]),
 		);
 		this.chats.changed();
 	}

@@ -25,7 +25,14 @@ export function insertPhoto(sql: Sql, { reading, ...photo }: Attachment) {
 export class PhotoStore {
 	constructor(private readonly database: Database) {}
 
-	async saveFile({ jpeg, ...size }: { jpeg: Uint8Array; width: number; height: number }): Promise<Attachment> {
+	async saveFile({
+		jpeg,
+		...size
+	}: {
+		jpeg: Uint8Array;
+		width: number;
+		height: number;
+	}): Promise<Attachment> {
 		const id = newId();
 		const filePath = `${id}.jpg`;
 		await photoFiles.save(filePath, jpeg);

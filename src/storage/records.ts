@@ -39,7 +39,13 @@ const messageDetailsSchema = z.object({
 	/** On a tool message: its snippets were cut to fit the context. */
 	shortened: z.boolean().optional(),
 	stats: z
-		.object({ tokens: z.number(), perSecond: z.number(), wait: z.number(), used: z.number(), room: z.number() })
+		.object({
+			tokens: z.number(),
+			perSecond: z.number(),
+			wait: z.number(),
+			used: z.number(),
+			room: z.number(),
+		})
 		.optional(),
 });
 

@@ -1,5 +1,15 @@
 /** Letters that Unicode does not decompose, though people type them without their mark. */
-const PLAIN: Record<string, string> = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ı: "i", ς: "σ", "’": "'" };
+const PLAIN: Record<string, string> = {
+	ß: "ss",
+	æ: "ae",
+	œ: "oe",
+	ø: "o",
+	ł: "l",
+	đ: "d",
+	ı: "i",
+	ς: "σ",
+	"’": "'",
+};
 
 /** The form in which text is searched: blind to case and accents. SQLite's own folding is ASCII only. */
 export function fold(text: string): string {

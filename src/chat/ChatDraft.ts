@@ -1,0 +1,127 @@
+import { createStore } from "zustand/vanilla";
+import { report } from "@/src/notices";
+import type { PhotoSource } from "@/src/platform/picker";
+import { flags } from "@/src/storage/flags";
+import type { Attachment, Draft, Message } from "@/src/storage/records";
+import type { Region } from "@/src/vision/photo/preparePhoto";
+import type { ChatParts } from "./parts";
+
+export type DraftState = Draft & {
+	source: Message["source"];
+	/** A photo is being prepared. */
+	attaching: boolean;
+	/** Counts the times that the user has been invited to type. The field takes the focus at each. */
+	invitations: number;
+	/** Why the last try did nothing: a permission was denied, or the message does not fit. */
+	obstacle: PhotoSource | "too-long" | null;
+};
+
+const SAVE_WITHIN_MS = 400;
+
+/** The message that is being written in one chat. It is stored as it changes. */
+export class ChatDraft {
+	readonly state = createStore<DraftState>(() => ({
+		text: "",
+		photo: null,
+		source: "typed",
+		attaching: false,
+		invitations: 0,
+		obstacle: null,
+	}));
+	private unsaved: ReturnType<typeof setTimeout> | undefined;
+
+	constructor(
+		private readonly chatId: string,
+		private readonly parts: Pick<ChatParts, "storage" | "photos">,
+	) {}
+
+	async restore(): Promise<void> {
+		const stored = await this.parts.storage.drafts.find(this.chatId);
+		this.state.setState(({ text, photo }) => ({ text: stored.text + text, photo: photo ?? stored.photo }));
+	}
+
+	type(text: string, source: Message["source"] = "typed"): void {
+		this.state.setState({ text, source, obstacle: null });
+		this.unsaved ??= setTimeout(() => this.flush().catch(report), SAVE_WITHIN_MS);
+	}
+
+	/** Starts a sentence for the user to finish, in front of anything that is already typed. */
+	begin(words: string): void {
+		const { text, invitations } = this.state.getState();
+		this.type(text.startsWith(words) ? text : words + text);
+		this.state.setState({ invitations: invitations + 1 });
+	}
+
+	async flush(): Promise<void> {
+		if (!this.unsaved) return;
+		this.cancelSave();
+		await this.parts.storage.drafts.save(this.chatId, this.state.getState());
+	}
+
+	cancelSave(): void {
+		clearTimeout(this.unsaved);
+		this.unsaved = undefined;
+	}
+
+	async pick(source: PhotoSource): Promise<void> {
+		const { picker } = this.parts.photos;
+		// Android may kill the app behind the camera. The next launch then brings the photo here.
+		const prepared = Promise.all([this.flush(), flags.set("picking", `chat ${this.chatId}`)]).catch(report);
+		const result = await picker.pick(source).finally(() => prepared.then(() => flags.clear("picking")));
+		this.state.setState({ obstacle: result.outcome === "denied" ? source : null });
+		if (result.outcome === "picked") await this.attachFile(result.uri);
+	}
+
+	attachFile(uri: string): Promise<void> {
+		return this.attach(this.parts.photos.adopt(uri));
+	}
+
+	attachArea(photo: Attachment, area: Region): Promise<void> {
+		return this.attach(this.parts.photos.cut(photo, area));
+	}
+
+	async setPhoto(photo: Attachment | null): Promise<void> {
+		const { storage, photos } = this.parts;
+		const replaced = this.state.getState().photo;
+		const draft = { text: this.state.getState().text, photo };
+		await (replaced
+			? storage.drafts.saveAndErase(this.chatId, draft)
+			: storage.drafts.save(this.chatId, draft));
+		// The reader is first in line, ahead of the encode that a pending photo sets off.
+		if (photo) void photos.reading(photo);
+		this.state.setState({ photo, obstacle: null });
+		if (replaced && replaced.id !== photo?.id) {
+			photos.stopReading(replaced.id);
+			await photos.release(replaced.id);
+		}
+	}
+
+	/** What is left once `sent` has gone: anything typed or attached since. */
+	without(sent: Draft): Draft {
+		const { text, photo } = this.state.getState();
+		return {
+			text: text.startsWith(sent.text) ? text.slice(sent.text.length) : text,
+			photo: photo?.id === sent.photo?.id ? null : photo,
+		};
+	}
+
+	/** Clears what was sent from the field. */
+	sent(sent: Draft): void {
+		this.state.setState({ photo: this.without(sent).photo });
+		this.type(this.without(sent).text);
+		if (sent.photo) this.parts.photos.release(sent.photo.id).catch(report);
+	}
+
+	private async attach(prepared: Promise<Attachment>): Promise<void> {
+		this.state.setState({ attaching: true });
+		try {
+			const photo = await prepared;
+			await this.setPhoto(photo).catch(async (failure) => {
+				await this.parts.photos.abandon(photo);
+				throw failure;
+			});
+		} finally {
+			this.state.setState({ attaching: false });
+		}
+	}
+}

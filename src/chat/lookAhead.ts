@@ -1,0 +1,56 @@
+import { isForeground, onForegroundChange } from "@/src/platform/foreground";
+import type { ChatSession } from "./ChatSession";
+import { END_OF_CHAT } from "./context/ChatContext";
+import type { ChatParts } from "./parts";
+
+/** How often a draft that is being typed is looked at, in case it has moved the window. */
+const WHILE_TYPING_MS = 500;
+
+/**
+ * While a chat is on screen and idle, plans its next prompt and has the model read all of that but the
+ * question, so that Send has only the question left to read. Returns the function that ends it.
+ */
+export function lookAhead(
+	{ draft, transcript, context }: ChatSession,
+	{ engine, replies, photos }: ChatParts,
+) {
+	let latest = 0;
+	let typing: ReturnType<typeof setTimeout> | undefined;
+	const idle = () => isForeground() && !replies.live.getState() && engine.state.getState().status === "ready";
+
+	async function planAndRead(turn: number): Promise<void> {
+		const wanted = () => turn === latest && idle();
+		const { text, photo: pending } = draft.state.getState();
+		if (!wanted() || !transcript.state.getState().loaded) return;
+		const photo = pending && { ...pending, reading: await photos.reading(pending) };
+		if (!wanted()) return;
+		const plan = await context.plan({ text: text.trim(), photo }, END_OF_CHAT);
+		if (!wanted()) return;
+		void engine.readAhead(plan.lead, context.imageOf(plan));
+		await context.show(plan);
+	}
+
+	// Send plans for itself and reports what is wrong, so a failure here costs only time.
+	const now = () => void planAndRead(++latest).catch(() => {});
+	const soon = () => {
+		typing ??= setTimeout(() => {
+			typing = undefined;
+			now();
+		}, WHILE_TYPING_MS);
+	};
+
+	const subscriptions = [
+		transcript.state.subscribe(now),
+		engine.state.subscribe(now),
+		replies.live.subscribe((live) => live || now()),
+		draft.state.subscribe((next, last) => (next.photo === last.photo ? soon() : now())),
+		onForegroundChange(now),
+	];
+	now();
+	return () => {
+		latest++;
+		clearTimeout(typing);
+		for (const unsubscribe of subscriptions) unsubscribe();
+		if (!replies.live.getState()) engine.stop();
+	};
+}

@@ -1,0 +1,54 @@
+import { abortable } from "@/src/abortable";
+import { report } from "@/src/notices";
+import { explain, Refusal } from "@/src/refusal";
+import type { StoredMessage } from "@/src/storage/records";
+import type { ChatContext } from "../context/ChatContext";
+import type { ChatParts } from "../parts";
+import { streamReply } from "./streamReply";
+
+export type ReplyJob = {
+	parts: ChatParts;
+	context: ChatContext;
+	question: StoredMessage;
+	/** The reply as it stands. Each step writes into it, so that a stop keeps all that there is. */
+	reply: StoredMessage;
+	signal: AbortSignal;
+	/** Shows a message's new content, and stores it. */
+	save(message: StoredMessage): Promise<void>;
+};
+
+/** Answers a stored question. However that ends, the reply is stored with its status, and this resolves. */
+export async function writeReply(job: ReplyJob): Promise<void> {
+	const { parts, reply, signal } = job;
+	parts.replies.show({ messageId: reply.id, text: reply.text });
+	try {
+		await answer(job);
+		if (!reply.text && !reply.details.doubtedLines) throw new Refusal("The model gave no answer.");
+		reply.status = "done";
+	} catch (failure) {
+		reply.status = signal.aborted ? "stopped" : "error";
+		if (!signal.aborted) reply.details.error = explain(failure, "The model could not finish this reply.");
+	}
+	await job.save({ ...reply }).catch(report);
+}
+
+async function answer(job: ReplyJob): Promise<void> {
+	const { parts, question, reply, signal } = job;
+	const { task, photoId } = question.details;
+	const subject = question.photo ?? (photoId ? await parts.storage.photos.find(photoId) : null);
+	if (task && !subject) throw new Refusal("The photo has been deleted.");
+	if (subject && !subject.reading) {
+		parts.replies.show({ phase: "scanning" });
+		subject.reading = await abortable(parts.photos.reading(subject), signal).catch((failure) => {
+			parts.photos.stopReading(subject.id);
+			throw failure;
+		});
+	}
+	if (task === "read" && subject?.reading?.outcome === "read") {
+		reply.text = subject.reading.text;
+		reply.details = { task, photoId: subject.id, doubtedLines: subject.reading.doubtedLines };
+		return;
+	}
+	reply.details.task = task === "read" ? "read-by-model" : task;
+	await streamReply(job, subject);
+}

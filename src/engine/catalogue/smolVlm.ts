@@ -1,0 +1,22 @@
+import { smolFormat } from "../promptFormats";
+import type { ModelFamily } from "./entries";
+
+/** The test model. It is weak at chat, and its wording is tuned for it alone. */
+export const smolVlm: ModelFamily = {
+	format: smolFormat,
+	// Any image is scaled to 1,024 px and cut into four tiles, or two if it is narrow, beside an overview.
+	imageTokens: ({ width, height }) => (Math.min(width, height) * 2 > Math.max(width, height) ? 377 : 223),
+	cacheBytesPerToken: 23 * 1024,
+	penalties: (seesImage) => ({ presence: 0, repeat: seesImage ? 1 : 1.1, lastTokens: 64 }),
+	prompts: {
+		system: () => "You are a helpful assistant.",
+		diary: (entry) => `Here is my diary entry:\n${entry}`,
+		withPhotoText: (question, photoText) => `Text in the image:\n${photoText}\n\n${question}`,
+		searchResults: (results, question) => `${results}\n\nUsing the text above, answer: ${question}`,
+		tasks: {
+			describe: { ask: "Describe this image.", opening: "" },
+			objects: { ask: "List the objects in this image.", opening: "The objects in the image are" },
+			"read-by-model": { ask: "What does the text in this image say?", opening: "The text reads:" },
+		},
+	},
+};

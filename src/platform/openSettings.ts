@@ -1,0 +1,4 @@
+import * as Linking from "expo-linking";
+import { report } from "@/src/notices";
+
+export const openSettings = (): void => void Linking.openSettings().catch(report);

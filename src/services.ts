@@ -1,0 +1,67 @@
+import PQueue from "p-queue";
+import { Chats } from "./chat/Chats";
+import { ModelKeeper } from "./chat/ModelKeeper";
+import { Replies } from "./chat/reply/Replies";
+import { edge } from "./edge";
+import { catalogueEntry } from "./engine/catalogue/entries";
+import { LlamaEngine } from "./engine/LlamaEngine";
+import { LoadGuard } from "./engine/LoadGuard";
+import type { ModelEngine } from "./engine/ModelEngine";
+import { report } from "./notices";
+import { onForegroundChange } from "./platform/foreground";
+import { recoverPhoto } from "./recoverPhoto";
+import { Settings } from "./settings/Settings";
+import { flags } from "./storage/flags";
+import { openStorage } from "./storage/openStorage";
+import { Photos } from "./vision/Photos";
+
+export type Services = Awaited<ReturnType<typeof startServices>>;
+
+/** Wires the app together and starts loading the model. It resolves as soon as the screens can be used. */
+export async function startServices() {
+	const { initLlama, device, picker } = edge;
+	const [bundled, reader, launched] = await Promise.all([
+		edge.openBundledModel(),
+		edge.openTextReader(),
+		flags.get("launched"),
+	]);
+	const storage = await openStorage();
+	const settings = await Settings.open(storage.settings);
+
+	const lane = new PQueue({ concurrency: 1 });
+	const guard = new LoadGuard(catalogueEntry(bundled.id), device);
+	const engine: ModelEngine = new LlamaEngine({ initLlama, bundled, guard, lane });
+	const photos = new Photos({ store: storage.photos, picker, reader, lane });
+	const replies = new Replies(engine);
+	const parts = { engine, storage, settings, photos, replies };
+	const chats = new Chats(parts);
+	const keeper = new ModelKeeper(parts, launched !== null);
+
+	const subscriptions = [
+		keeper.start(),
+		device.onMemoryWarning(() => void engine.restVision().catch(() => {})),
+		onForegroundChange((foreground) => {
+			guard.setForeground(foreground).catch(report);
+			if (foreground) return;
+			void replies.stop();
+			engine.stop();
+			chats.flushDrafts().catch(report);
+		}),
+	];
+
+	return {
+		...parts,
+		chats,
+		keeper,
+		device,
+		modelNote: bundled.note,
+		hasReader: reader !== null,
+		/** The screen to go back to, if the app was killed behind the camera. */
+		interrupted: await recoverPhoto(picker, chats),
+		async close() {
+			for (const unsubscribe of subscriptions) unsubscribe();
+			await chats.discardAll();
+			await storage.database.close();
+		},
+	};
+}
