@@ -76,7 +76,9 @@ async function transfer(url: string, partial: string, offset: number, onBytes: (
 		const headers = offset > 0 ? { range: `bytes=${offset}-` } : undefined;
 		const response = await fetch(url, { headers, signal: abort.signal });
 		if (REFUSALS.includes(response.status)) {
-			throw new HubRefusal(`The hub refused ${url} (HTTP ${response.status}).`);
+			throw new HubRefusal(
+				`The hub refused ${url} (HTTP ${response.status}). Set HF_ENDPOINT to a mirror, or name a folder that holds the files.`,
+			);
 		}
 		if (!response.ok || !response.body) throw new Error(`HTTP ${response.status}`);
 

@@ -1,0 +1,68 @@
+import type { TokenData } from "llama.rn";
+import { z } from "zod";
+import type { ModelPaths } from "@/src/engine/binding";
+import type { ModelId } from "@/src/engine/catalogue/files";
+import { completionSchema, contextSchema, projectorSchema, textSchema } from "./requests";
+import { Lease, type SharedContext } from "./SharedContext";
+
+export type HostedModel = ModelPaths & { id: ModelId; note?: string | null };
+
+/** What the host serves to every page. */
+export type Hosted = { model: HostedModel; context: SharedContext } | null;
+
+/** What the host tells a page during a call. `listener` is the number that the page gave with that call. */
+export type PageEvents = { report(listener: number, update: number | TokenData): void };
+
+/** What a page may call. To add a call, add a line to `createCalls`: the page's types follow. */
+export type HostCalls = ReturnType<typeof createCalls>["calls"];
+
+const id = z.int();
+
+/** The calls of one page, and `end`, for when that page has gone. */
+export function createCalls(hosted: Hosted, page: PageEvents) {
+	let current: { handle: number; lease: Lease } | null = null;
+
+	const served = () => {
+		if (!hosted) throw new Error("This preview was started without a model.");
+		return hosted;
+	};
+	const engine = () => served().context;
+	/** A handle that is not the newest gets a lease that holds nothing. */
+	const leaseOf = (handle: number) => (current?.handle === handle ? current.lease : new Lease());
+
+	const calls = {
+		describeModel: checked(z.tuple([]), () => ({ id: served().model.id, note: served().model.note ?? null })),
+		open: checked(z.tuple([id, contextSchema, id]), (handle, params, listener) => {
+			current = { handle, lease: new Lease() };
+			return engine().open(current.lease, params, (percent) => page.report(listener, percent));
+		}),
+		completion: checked(z.tuple([id, completionSchema, id.nullable()]), (handle, params, listener) =>
+			engine().complete(
+				leaseOf(handle),
+				params,
+				listener === null ? undefined : (data) => page.report(listener, data),
+			),
+		),
+		stopCompletion: checked(z.tuple([id]), (handle) => engine().stop(leaseOf(handle))),
+		tokenize: checked(z.tuple([id, textSchema]), (handle, text) => engine().tokenize(leaseOf(handle), text)),
+		clearCache: checked(z.tuple([id, z.boolean()]), (handle, clearData) =>
+			engine().clearCache(leaseOf(handle), clearData),
+		),
+		initMultimodal: checked(z.tuple([id, projectorSchema]), (handle, params) =>
+			engine().loadProjector(leaseOf(handle), params),
+		),
+		releaseMultimodal: checked(z.tuple([id]), (handle) => engine().releaseProjector(leaseOf(handle))),
+		release: checked(z.tuple([id]), (handle) => engine().release(leaseOf(handle))),
+	};
+	return { calls, end: () => hosted?.context.abandon(current?.lease ?? null) };
+}
+
+/** A call that runs only on arguments that fit `schema`. */
+function checked<Args extends unknown[], Result>(schema: z.ZodType<Args>, run: (...args: Args) => Result) {
+	return async (...args: Args): Promise<Awaited<Result>> => {
+		const parsed = schema.safeParse(args);
+		if (!parsed.success)
+			throw new Error(`The preview's host refused the call.\n${z.prettifyError(parsed.error)}`);
+		return await run(...parsed.data);
+	};
+}
