@@ -42,7 +42,10 @@ async function withDrawnFile<T>(
 		const upright = await context.renderAsync();
 		held.push(upright);
 		const { crop, steps, size } = job.plan({ width: upright.width, height: upright.height });
-		context.crop({ originX: crop.x, originY: crop.y, width: crop.width, height: crop.height });
+		// On Android even a crop of everything copies the bitmap.
+		if (crop.width < upright.width || crop.height < upright.height) {
+			context.crop({ originX: crop.x, originY: crop.y, width: crop.width, height: crop.height });
+		}
 		for (const step of [...steps, size]) context.resize(step);
 		const drawn = await context.renderAsync();
 		held.push(drawn);

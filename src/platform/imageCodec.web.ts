@@ -1,10 +1,12 @@
+import { toByteArray } from "base64-js";
 import type { DrawingJob, ImageCodec, Size } from "./imageCodec";
 
 const readBlob = async (uri: string) => (await fetch(uri)).blob();
 
 function whiteCanvas({ width, height }: Size) {
+	const canvas = Object.assign(document.createElement("canvas"), { width, height });
 	// Drawn on the CPU, where the same input always gives the same pixels.
-	const context = new OffscreenCanvas(width, height).getContext("2d", { willReadFrequently: true });
+	const context = canvas.getContext("2d", { willReadFrequently: true });
 	if (!context) throw new Error("The browser gave no canvas.");
 	context.fillStyle = "white";
 	context.fillRect(0, 0, width, height);
@@ -37,8 +39,9 @@ export const imageCodec: ImageCodec = {
 	},
 	async toJpeg(job, quality) {
 		const { drawn, size } = await draw(job);
-		const blob = await drawn.canvas.convertToBlob({ type: "image/jpeg", quality });
-		return { ...size, jpeg: new Uint8Array(await blob.arrayBuffer()) };
+		// Chromium runs toBlob in idle time, and can wait a full second for it.
+		const url = drawn.canvas.toDataURL("image/jpeg", quality);
+		return { ...size, jpeg: toByteArray(url.slice(url.indexOf(",") + 1)) };
 	},
 	async toPixels(job) {
 		const { drawn, size } = await draw(job);

@@ -50,7 +50,7 @@ abstract class Entry {
 	get parentDirectory() {
 		return new Directory(pathToFileURL(dirname(this.path)).href);
 	}
-	get exists() {
+	get exists(): boolean {
 		return fs.statSync(this.path, { throwIfNoEntry: false })?.isDirectory() === this instanceof Directory;
 	}
 	/** Throws when it is absent, as on a phone. */

@@ -1,8 +1,9 @@
 import { readFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import { Platform } from "react-native";
-import type { Color } from "react-native-nitro-image";
 import sharp, { type Sharp } from "sharp";
+
+type Color = { r: number; g: number; b: number; a?: number };
 
 class Image {
 	private constructor(
