@@ -1,0 +1,42 @@
+import { View } from "react-native";
+import { CopyButton } from "@/components/ui/CopyButton";
+import { Text } from "@/components/ui/Text";
+import { radius, space, themed } from "@/theme";
+import type { NodeProps } from "./props";
+import { Sideways } from "./Sideways";
+
+export function CodeBlock({ node, children }: NodeProps) {
+	const styles = useStyles();
+	const { language } = node.attributes;
+	return (
+		<View style={styles.block}>
+			<View style={styles.head}>
+				<Text variant="small" tone="quiet" numberOfLines={1} style={styles.language}>
+					{language || "Code"}
+				</Text>
+				<CopyButton label="Copy code" text={node.children.map((line) => line.content).join("\n")} />
+			</View>
+			<Sideways label={language ? `Code in ${language}` : "Code"}>
+				<View style={styles.lines}>{children}</View>
+			</Sideways>
+		</View>
+	);
+}
+
+export function CodeLine({ node }: NodeProps) {
+	// An empty Text has no height, and phones draw a tab at no fixed width.
+	return <Text variant="code">{node.content.replaceAll("\t", "    ") || " "}</Text>;
+}
+
+const useStyles = themed((colors) => ({
+	block: { borderRadius: radius.image, backgroundColor: colors.inset, overflow: "hidden" },
+	head: {
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "space-between",
+		gap: space.xl,
+		paddingStart: space.md,
+	},
+	language: { flexShrink: 1 },
+	lines: { paddingHorizontal: space.md, paddingBottom: space.md },
+}));

@@ -1,0 +1,38 @@
+/** A node in the shape that react-native-markdown-display draws. Its key is its place among its siblings. */
+export type MarkdownNode = {
+	type: string;
+	key: string;
+	content: string;
+	attributes: { href?: string; align?: string; language?: string; number?: number };
+	children: MarkdownNode[];
+};
+
+export function makeNode(
+	type: string,
+	content = "",
+	attributes: MarkdownNode["attributes"] = {},
+): MarkdownNode {
+	return { type, key: "", content, attributes, children: [] };
+}
+
+export function append(parent: MarkdownNode, child: MarkdownNode): MarkdownNode {
+	child.key = String(parent.children.length);
+	parent.children.push(child);
+	return child;
+}
+
+export function textOf(node: MarkdownNode): string {
+	return node.content + node.children.map(textOf).join("");
+}
+
+/** `next`, with every part that equals the same part of `before` swapped for it, so that it is not drawn again. */
+export function share(before: MarkdownNode | undefined, next: MarkdownNode): MarkdownNode {
+	if (!before || before === next || before.type !== next.type) return next;
+	const children = next.children.map((child, index) => share(before.children[index], child));
+	const same =
+		before.content === next.content &&
+		before.children.length === children.length &&
+		children.every((child, index) => child === before.children[index]) &&
+		JSON.stringify(before.attributes) === JSON.stringify(next.attributes);
+	return same ? before : { ...next, children };
+}

@@ -1,0 +1,87 @@
+import type { Token } from "markdown-it";
+import { append, type MarkdownNode, makeNode } from "./node";
+
+/** The parser bounds the nesting of blocks but not of emphasis, and drawing recurses. */
+const DEEPEST_EMPHASIS = 8;
+/** Markdown reads no more than nine digits as an item's number. */
+const LARGEST_NUMBER = 999_999_999;
+const TASK_BOX = /^\[([ xX])\] /;
+
+function addInline(root: MarkdownNode, tokens: Token[]): void {
+	const open = [root];
+	for (const token of tokens) {
+		const parent = open.at(-1) ?? root;
+		if (token.nesting === -1) open.pop();
+		else if (token.nesting === 1) {
+			const href = token.attrGet("href");
+			const span = makeNode(token.type.replace("_open", ""), "", href ? { href } : {});
+			open.push(open.length > DEEPEST_EMPHASIS ? parent : append(parent, span));
+		} else if (token.type === "image") {
+			const image = append(parent, makeNode("image"));
+			addInline(image, token.children ?? []);
+			if (image.children.length === 0) append(image, makeNode("text", "Image"));
+		} else if (token.type.endsWith("break")) append(parent, makeNode("text", "\n"));
+		else if (token.content) {
+			append(parent, makeNode(token.type === "text_special" ? "text" : token.type, token.content));
+		}
+	}
+}
+
+function codeNode({ info, content }: Token): MarkdownNode {
+	const code = makeNode("code", "", { language: info.trim().split(/\s/)[0] });
+	const lines = content ? content.replace(/\n$/, "").split("\n") : [];
+	for (const line of lines) append(code, makeNode("code_line", line));
+	return code;
+}
+
+function blockNode(token: Token, parent: MarkdownNode): MarkdownNode {
+	const type = token.type.replace("_open", "");
+	switch (type) {
+		case "fence":
+		case "code_block":
+			return codeNode(token);
+		case "heading":
+			return makeNode(type, "", { number: Number(token.tag.slice(1)) });
+		case "bullet_list":
+			return makeNode("list");
+		case "ordered_list":
+			return makeNode("list", "", { number: Number(token.attrGet("start") ?? 1) });
+		case "list_item": {
+			const start = parent.attributes.number;
+			if (start === undefined) return makeNode(type);
+			return makeNode(type, "", { number: Math.min(start + parent.children.length, LARGEST_NUMBER) });
+		}
+		case "th":
+		case "td":
+			return makeNode(type, "", { align: token.attrGet("style")?.replace("text-align:", "") });
+		default:
+			return makeNode(type);
+	}
+}
+
+function fill(block: MarkdownNode, holder: MarkdownNode | undefined, inline: Token): void {
+	addInline(block, inline.children ?? []);
+	const [first] = block.children;
+	if (block.type !== "paragraph" || !first) return;
+	if (block.children.length === 1 && first.type === "maths_display") block.type = "formula";
+	if (holder?.type === "list_item" && block.key === "0" && first.type === "text") {
+		first.content = first.content.replace(TASK_BOX, (_, mark) => (mark === " " ? "☐ " : "☑ "));
+	}
+}
+
+/** Top-level blocks. A table's children are its rows, head first, and a code block's are its lines. */
+export function toTree(tokens: Token[]): MarkdownNode[] {
+	const root = makeNode("body");
+	const open = [root];
+	for (const token of tokens) {
+		const parent = open.at(-1) ?? root;
+		if (token.tag === "thead" || token.tag === "tbody") continue;
+		if (token.type === "inline") fill(parent, open.at(-2), token);
+		else if (token.nesting === -1) open.pop();
+		else {
+			const block = append(parent, blockNode(token, parent));
+			if (token.nesting === 1) open.push(block);
+		}
+	}
+	return root.children;
+}
