@@ -33,7 +33,7 @@ export class SharedContext {
 		const warm = this.loaded;
 		if (warm && isDeepStrictEqual(warm.params, params)) {
 			// Not awaited: the last page's photo may still be encoding, and that cannot be stopped.
-			this.queue.add(() => this.loaded?.context.clearCache(true)).catch(() => {});
+			this.queue.add(async () => this.loaded?.context.clearCache(true)).catch(() => {});
 			return describe(warm.context);
 		}
 		return this.inTurn(lease, async () => {

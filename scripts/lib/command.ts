@@ -23,7 +23,7 @@ export function errorCode(error: unknown): string | undefined {
 
 /** The first of these programs, each a name on PATH or a full path, that can be run. */
 export function findProgram(...names: string[]): string | undefined {
-	const folders = (process.env.PATH ?? "").split(path.delimiter).filter(Boolean);
+	const folders: string[] = (process.env.PATH ?? "").split(path.delimiter).filter(Boolean);
 	return names
 		.flatMap((name) => (path.isAbsolute(name) ? name : folders.map((folder) => path.join(folder, name))))
 		.find((file) => {
