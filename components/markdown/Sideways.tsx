@@ -5,11 +5,16 @@ import { Platform, ScrollView, StyleSheet, View } from "react-native";
 const reachable = (label: string) =>
 	Platform.OS === "web" ? ({ role: "group", "aria-label": label, tabIndex: 0 } as const) : {};
 
+/** iOS will not scroll a view while an ancestor, such as the pressable bubble, holds the touch. */
+const takesTouch = () => Platform.OS === "ios";
+
 /** Lets content that is wider than the bubble scroll, and stretches narrower content to fit. */
 export function Sideways({ label, children }: { label: string; children: ReactNode }) {
 	return (
 		<ScrollView horizontal {...reachable(label)} style={styles.frame} contentContainerStyle={styles.fill}>
-			<View style={styles.fill}>{children}</View>
+			<View style={styles.fill} onStartShouldSetResponder={takesTouch}>
+				{children}
+			</View>
 		</ScrollView>
 	);
 }

@@ -7,6 +7,7 @@ const WIDEST = 32;
 
 function letterWidth(letter: string): number {
 	if (letter >= "\u2e80") return 2;
+	if (/[fijlrt .,:;()]/.test(letter)) return 0.7;
 	return /[mwMW@%]/.test(letter) ? 1.6 : /[A-Z\u0400-\u04ff]/.test(letter) ? 1.25 : 1;
 }
 

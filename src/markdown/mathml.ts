@@ -41,12 +41,20 @@ const raise = (text: string) => script(text, RAISED, "^");
 const lower = (text: string) => script(text, LOWERED, "_");
 
 function operator(element: MathElement, symbol: string): string {
-	if (element.attributes?.linebreak) return "\n";
+	// Temml writes a line break as an operator with no symbol.
+	if (element.children?.length === 0) return "\n";
 	if (element.attributes?.separator) return `${symbol} `;
 	return SPACED.test(symbol) && element.attributes?.form !== "prefix" ? ` ${symbol} ` : symbol;
 }
 
 const isFraction = (element: MathElement) => element.type === "mfrac" && !element.attributes?.linethickness;
+
+/** Each value with its condition, without which "1 x > 0" would read as a product. */
+function cases({ children: rows = [] }: MathElement): string {
+	const line = ({ children: cells = [] }: MathElement) =>
+		cells.map((cell) => tidy(write(cell)).replace(/,$/, "")).join(", ");
+	return `${rows.map(line).join("; ")}}`;
+}
 
 function row(children: MathElement[]): string {
 	const parts = children.map(write);
@@ -60,6 +68,7 @@ function row(children: MathElement[]): string {
 			if (isFraction(child) && /[\p{L}\p{N})]$/u.test(before)) return ` ${part}`;
 			if (child.type === "msqrt" && /^[\p{L}\d]/u.test(after)) return `${part} `;
 			if (child.type === "mtable" && /^[([|]$/.test(before)) return part.replaceAll("\n", "; ");
+			if (child.type === "mtable" && before === "{") return cases(child);
 			return LARGE.test(part) ? `${part} ` : part;
 		})
 		.join("");
@@ -116,7 +125,7 @@ function write(element: MathElement): string {
 
 /** Writes a formula as ordinary text, with brackets wherever flattening it would change its meaning. */
 export function mathmlToText(formula: MathElement): string {
-	const text = tidy(write(formula).replace(/[\u2061-\u2064\ufe00-\ufe0f]/gu, ""));
+	const text = tidy(write(formula).replace(/[\u2061-\u2064]|[\ufe00-\ufe0f]/g, ""));
 	// Many phones have no font for the bold and italic letters of mathematics.
 	return text.replace(/[\u{1d400}-\u{1d7ff}]/gu, (letter) => letter.normalize("NFKC"));
 }

@@ -2,6 +2,8 @@ import MarkdownIt, { type StateInline } from "markdown-it";
 import { mathsSyntax } from "./mathsSyntax";
 import { unfinishedSyntax } from "./unfinished";
 
+/** Six lists deep, past which a phone has no width left for the text. */
+const DEEPEST_BLOCK = 12;
 const LINE_BREAK = /<br ?\/?>/iy;
 
 /** The one tag that is obeyed, as it is the only way to break a line in a table cell. */
@@ -20,6 +22,13 @@ export const parser = new MarkdownIt({ html: false, typographer: false, linkify:
 	.use(unfinishedSyntax);
 
 parser.inline.ruler.before("autolink", "line_break", lineBreak);
+// The parser's own limit drops the text that lies too deep. Its last rule, the paragraph, keeps it.
+const paragraph = parser.block.ruler.getRules("").at(-1);
+parser.block.ruler.before(
+	"blockquote",
+	"too_deep",
+	(state, ...rest) => state.level >= DEEPEST_BLOCK && Boolean(paragraph?.(state, ...rest)),
+);
 // Otherwise "main.py" and "README.md" become addresses.
 parser.linkify.set({ fuzzyLink: false, fuzzyEmail: false });
 // Any link is read as one, so that its marks go. `webAddress` decides which of them open.

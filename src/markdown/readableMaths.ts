@@ -9,7 +9,7 @@ function convert(tex: string): string | undefined {
 	try {
 		// A bare % starts a comment in TeX, but a model means per cent.
 		const source = tex.replace(/\\?%/g, "\\%");
-		const options = { displayMode: true, throwOnError: true, wrap: "none", maxExpand: 200 } as const;
+		const options = { displayMode: true, throwOnError: true, maxExpand: 200 } as const;
 		return mathmlToText(temml.__renderToMathMLTree(source, options) as MathElement);
 	} catch {
 		return undefined;
