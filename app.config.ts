@@ -27,6 +27,7 @@ const config: ExpoConfig = {
 		appleTeamId: process.env.HEARTH_APPLE_TEAM,
 		icon: { light: "./assets/icon.png", dark: "./assets/icon-dark.png" },
 		config: { usesNonExemptEncryption: false },
+		infoPlist: { PHPhotoLibraryPreventAutomaticLimitedAccessAlert: true },
 		entitlements: {
 			"com.apple.developer.kernel.increased-memory-limit": true,
 			"com.apple.developer.kernel.extended-virtual-addressing": true,

@@ -1,6 +1,14 @@
 const preset = require("jest-expo/ios/jest-preset");
 
-const ES_MODULES = ["uuid", "llama.rn", "p-queue", "p-timeout", "react-native-.*", "@shopify/flash-list", "standard-navigation"];
+const ES_MODULES = [
+	"uuid",
+	"llama.rn",
+	"p-queue",
+	"p-timeout",
+	"react-native-.*",
+	"@shopify/flash-list",
+	"standard-navigation",
+];
 
 /** @type {import("jest").Config} */
 module.exports = {

@@ -4,8 +4,16 @@ import { explain, Refusal } from "@/src/refusal";
 import type { BundledModel, InitLlama } from "./binding";
 import { type CatalogueEntry, catalogueEntry } from "./catalogue/entries";
 import { LoadedModel } from "./LoadedModel";
-import { type LoadGuard, UnsupportedDevice } from "./LoadGuard";
-import type { Backend, ModelEngine, ModelState, PromptImage, ReplySettings, Turn } from "./ModelEngine";
+import type { LoadGuard } from "./LoadGuard";
+import {
+	type Backend,
+	type ModelEngine,
+	type ModelState,
+	type PromptImage,
+	type ReplySettings,
+	type Turn,
+	UnsupportedDevice,
+} from "./ModelEngine";
 import { MEDIA_MARKER, renderTurns } from "./promptFormats";
 import { TokenCounter } from "./TokenCounter";
 

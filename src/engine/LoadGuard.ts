@@ -2,10 +2,8 @@ import type { Device } from "@/src/platform/device";
 import { Refusal } from "@/src/refusal";
 import { flags } from "@/src/storage/flags";
 import type { CatalogueEntry } from "./catalogue/entries";
-import type { Backend } from "./ModelEngine";
+import { type Backend, UnsupportedDevice } from "./ModelEngine";
 import { estimateMemory, gigabytes } from "./memory";
-
-export class UnsupportedDevice extends Refusal {}
 
 /** Decides whether and how a load may be tried, and notices one that killed the process. */
 export class LoadGuard {

@@ -1,5 +1,8 @@
 import type { StoreApi } from "zustand/vanilla";
+import { Refusal } from "@/src/refusal";
 import type { CatalogueEntry } from "./catalogue/entries";
+
+export class UnsupportedDevice extends Refusal {}
 
 export type Backend = "gpu" | "cpu";
 

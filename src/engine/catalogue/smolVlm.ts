@@ -5,7 +5,7 @@ import type { ModelFamily } from "./entries";
 export const smolVlm: ModelFamily = {
 	format: smolFormat,
 	// Any image is scaled to 1,024 px and cut into four tiles, or two if it is narrow, beside an overview.
-	imageTokens: ({ width, height }) => (Math.min(width, height) * 2 > Math.max(width, height) ? 377 : 223),
+	imageTokens: ({ width, height }) => (width >= 2 * height ? 200 : height >= 2 * width ? 201 : 333),
 	cacheBytesPerToken: 23 * 1024,
 	penalties: (seesImage) => ({ presence: 0, repeat: seesImage ? 1 : 1.1, lastTokens: 64 }),
 	prompts: {

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useChat, useReplying } from "@/hooks/useChat";
+import { useServices } from "@/hooks/useServices";
+import { useSettings } from "@/hooks/useSettings";
+import { report } from "@/src/notices";
+import { nextContextSize } from "@/src/settings/Settings";
+import { space } from "@/theme";
+import { ModelNotice } from "../model/ModelNotice";
+import { Notice } from "../ui/Notice";
+import { PermissionNotice } from "../ui/PermissionNotice";
+
+export function LargerContextNotice({ text }: { text: string }) {
+	const [{ contextTokens }, change] = useSettings();
+	const larger = nextContextSize(contextTokens);
+	const action = larger && {
+		label: "Use a larger context",
+		onPress: () => change({ contextTokens: larger }),
+	};
+	return <Notice icon="resize-outline" tone="warning" text={text} action={action} />;
+}
+
+/** Whatever stands between the user and the next reply, just above the field. */
+export function ChatNotices() {
+	const { replies } = useServices();
+	const { draft, context } = useChat();
+	const replying = useReplying();
+	const obstacle = useStore(draft.state, (state) => state.obstacle);
+	const hasPhoto = useStore(draft.state, (state) => state.photo !== null);
+	const lostPhoto = useStore(context.view, (view) => view.lostPhoto);
+	return (
+		<View style={styles.stack}>
+			<ModelNotice style={styles.notice} />
+			{replying === "elsewhere" && (
+				<Notice
+					icon="hourglass-outline"
+					text="The assistant is answering in another chat."
+					action={{ label: "Stop it", onPress: () => void replies.stop() }}
+					style={styles.notice}
+				/>
+			)}
+			{lostPhoto && !hasPhoto && (
+				<Notice
+					icon="image-outline"
+					text="The photo is no longer in context."
+					action={{ label: "Attach again", onPress: () => void draft.setPhoto(lostPhoto).catch(report) }}
+					style={styles.notice}
+				/>
+			)}
+			{obstacle && (
+				<View style={styles.notice}>
+					{obstacle === "too-long" ? (
+						<LargerContextNotice text="This message is too long for the context size." />
+					) : (
+						<PermissionNotice denied={obstacle} />
+					)}
+				</View>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ stack: { paddingHorizontal: space.md }, notice: { marginTop: space.sm } });

@@ -1,0 +1,23 @@
+import { edge } from "@/src/edge";
+import { StandInModel } from "@/src/engine/standIn";
+import type { PhotoSource } from "@/src/platform/picker";
+
+/** What a test may set before the page loads, as `standInSetup`, or later through `standIns`. */
+export type StandInSetup = { model?: Partial<StandInModel>; denied?: PhotoSource[] };
+
+declare global {
+	var standInSetup: StandInSetup | undefined;
+	var standIns: { model: StandInModel; denied: PhotoSource[] };
+}
+
+const setup = globalThis.standInSetup ?? {};
+const model = Object.assign(new StandInModel(), setup.model);
+globalThis.standIns = { model, denied: setup.denied ?? [] };
+
+const { picker } = edge;
+edge.initLlama = model.initLlama;
+edge.openBundledModel = async () => model.bundled;
+edge.picker = {
+	...picker,
+	pick: async (source) => (standIns.denied.includes(source) ? { outcome: "denied" } : picker.pick(source)),
+};

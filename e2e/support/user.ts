@@ -1,0 +1,74 @@
+import type { Locator, Page } from "playwright-core";
+
+export const button = (page: Page, name: string | RegExp): Locator =>
+	page.getByRole("button", { name, exact: true }).filter({ visible: true }).last();
+
+export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
+export const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).click();
+export const field = (page: Page, name: string): Locator => page.getByRole("textbox", { name, exact: true });
+export const see = (page: Page, text: string | RegExp) =>
+	page.getByText(text).filter({ visible: true }).first().waitFor();
+
+/** The newest reply. Rows are recycled, so that is the lowest on screen and not the last in the document. */
+export async function lastReply(page: Page): Promise<string> {
+	return page.getByRole("article").evaluateAll((bubbles) => {
+		const lowest = bubbles
+			.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+			.at(-1);
+		return lowest?.getAttribute("aria-label")?.replace(/^Assistant: /, "") ?? "";
+	});
+}
+
+export async function newChat(page: Page): Promise<void> {
+	await tap(page, "New chat");
+	await field(page, "Message").waitFor();
+}
+
+export async function send(page: Page, text: string): Promise<void> {
+	await field(page, "Message").fill(text);
+	await tap(page, "Send");
+}
+
+/** Runs `action`, which asks for a reply, and gives that reply once it has ended. */
+export async function replyTo(
+	page: Page,
+	action: () => Promise<unknown>,
+	timeout = 120_000,
+): Promise<string> {
+	// A quick reply comes and goes between two polls, so the page itself watches for Stop.
+	const watcher = await page.evaluateHandle(() => {
+		const seen = { stop: false };
+		const observer = new MutationObserver(() => {
+			seen.stop = document.querySelector('[aria-label="Stop"]') !== null;
+			if (seen.stop) observer.disconnect();
+		});
+		observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ["aria-label"] });
+		return seen;
+	});
+	await action();
+	await page.waitForFunction((seen) => seen.stop && !document.querySelector('[aria-label="Stop"]'), watcher, {
+		timeout,
+		polling: 20,
+	});
+	await watcher.dispose();
+	return lastReply(page);
+}
+
+export const converse = (page: Page, text: string) => replyTo(page, () => send(page, text));
+
+/** Gives the picker a file, by its path or as bytes. */
+export async function choosePhoto(page: Page, photo: string | Buffer, from = "Gallery"): Promise<void> {
+	const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(page, from)]);
+	await chooser.setFiles(
+		typeof photo === "string" ? photo : { name: "photo.jpg", mimeType: "image/jpeg", buffer: photo },
+	);
+}
+
+export async function attach(page: Page, photo: string | Buffer): Promise<void> {
+	await choosePhoto(page, photo);
+	await button(page, "Pending photo").waitFor();
+}
+
+export async function setSlider(page: Page, name: string, value: number): Promise<void> {
+	await page.getByRole("slider", { name }).fill(String(value));
+}

@@ -1,0 +1,49 @@
+import { useRef, useState } from "react";
+import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+
+/** Within this of the end, the user counts as being there. */
+const NEAR = 48;
+
+/**
+ * Keeps a list at its end as it grows, but only while the user is there. Growth alone never counts as
+ * leaving: only a scroll upwards does, or a finger on the list.
+ */
+export function useFollowEnd(scrollToEnd: () => void, startAtEnd: boolean) {
+	const [away, setAway] = useState(!startAtEnd);
+	const scroll = useRef({ following: startAtEnd, dragging: false, offset: 0, height: 0 });
+	const follow = (following: boolean) => {
+		scroll.current.following = following;
+		setAway(!following);
+	};
+	const keepUp = () => {
+		if (scroll.current.following && !scroll.current.dragging) scrollToEnd();
+	};
+	const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+		const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+		const { offset, height } = scroll.current;
+		const left = contentSize.height - layoutMeasurement.height - contentOffset.y;
+		// Rows above that turn out shorter than guessed move the offset back too, but with the height.
+		const wentUp = offset - contentOffset.y > Math.max(0, height - contentSize.height) + 1;
+		if (wentUp && left > 2) follow(false);
+		else if (left < NEAR && !wentUp) follow(true);
+		Object.assign(scroll.current, { offset: contentOffset.y, height: contentSize.height });
+	};
+	const drag = (dragging: boolean) => () => {
+		scroll.current.dragging = dragging;
+	};
+	return {
+		away,
+		jumpToEnd() {
+			follow(true);
+			scrollToEnd();
+		},
+		listProps: {
+			onScroll,
+			scrollEventThrottle: 16,
+			onContentSizeChange: keepUp,
+			onLayout: keepUp,
+			onScrollBeginDrag: drag(true),
+			onScrollEndDrag: drag(false),
+		},
+	};
+}

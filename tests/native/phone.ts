@@ -1,0 +1,129 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import BetterSqlite from "better-sqlite3";
+import { AppState, type AppStateStatus } from "react-native";
+import { edge } from "@/src/edge";
+import { StandInModel } from "@/src/engine/standIn";
+import { notices } from "@/src/notices";
+import type { Device } from "@/src/platform/device";
+import { type Services, startServices } from "@/src/services";
+import { fakeDisk } from "./fakes/expo-file-system";
+import { fakePicker } from "./fakes/expo-image-picker";
+import { connections, databasePath } from "./fakes/expo-sqlite";
+
+const stateListeners = new Set<(state: AppStateStatus) => void>();
+const memoryListeners = new Set<() => void>();
+const started = new Set<Services>();
+const realEdge = { ...edge };
+
+/** A phone for a test: a fresh install, with the stand-in as its model. */
+export const phone = {
+	model: new StandInModel(),
+	/** What the app has told the user in passing. */
+	notices: [] as string[],
+	setState(state: AppStateStatus) {
+		Object.assign(AppState, { currentState: state });
+		for (const listener of [...stateListeners]) listener(state);
+	},
+	warnOfMemory() {
+		for (const listener of memoryListeners) listener();
+	},
+	/** Reads the app's database from outside, as it is on disk. */
+	rows<T = Record<string, unknown>>(query: string): T[] {
+		const db = new BetterSqlite(databasePath(), { readonly: true });
+		try {
+			return db.prepare(query).all() as T[];
+		} finally {
+			db.close();
+		}
+	},
+	photoFiles: () => fakeDisk.filesIn("document").filter((name) => name.includes(".jpg")),
+	/** As when the system kills the app: nothing that is still in memory reaches the disk. */
+	kill() {
+		for (const connection of connections) connection.close();
+		connections.clear();
+		stateListeners.clear();
+		memoryListeners.clear();
+		phone.useModel(new StandInModel());
+	},
+	useModel(model: StandInModel) {
+		phone.model = model;
+		Object.assign(edge, { initLlama: model.initLlama, openBundledModel: async () => model.bundled });
+	},
+};
+
+export async function resetPhone(): Promise<void> {
+	await Promise.all([...started].map((services) => services.close().catch(() => {})));
+	started.clear();
+	phone.kill();
+	fakeDisk.reset();
+	fakePicker.reset();
+	await AsyncStorage.clear();
+	const device: Device = {
+		totalMemory: 3.6 * 2 ** 30,
+		is64Bit: true,
+		availableMemory: () => 2 * 2 ** 30,
+		usedMemory: () => null,
+		onMemoryWarning(listener) {
+			memoryListeners.add(listener);
+			return () => memoryListeners.delete(listener);
+		},
+	};
+	Object.assign(edge, realEdge, { device, openTextReader: async () => null });
+	phone.useModel(new StandInModel());
+	phone.notices = [];
+	phone.setState("active");
+}
+
+/** Resolves once `condition` holds. */
+export async function until(condition: () => unknown): Promise<void> {
+	const deadline = Date.now() + 20_000;
+	while (!(await condition())) {
+		if (Date.now() > deadline) throw new Error(`Never came true: ${condition}`);
+		await pause(2);
+	}
+}
+
+export const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** The app without its screens, once the model has loaded or failed to. */
+export async function startApp(): Promise<Services> {
+	const services = await startServices();
+	started.add(services);
+	await modelSettled(services);
+	return services;
+}
+
+export const modelSettled = ({ engine }: Services) =>
+	until(() => engine.state.getState().status !== "loading");
+
+/** Opens a chat as its screen does. */
+export async function openChat({ chats }: Services, id = "chat") {
+	const leave = chats.show(id);
+	const session = chats.session(id);
+	await until(() => session.transcript.state.getState().loaded);
+	const messages = () => session.transcript.state.getState().messages;
+	const last = () => {
+		const message = messages().at(-1);
+		if (!message) throw new Error("The chat is empty");
+		return message;
+	};
+	const say = (text: string) => {
+		session.draft.type(text);
+		return session.send();
+	};
+	const attach = (bytes: Uint8Array) => {
+		fakePicker.next = { bytes };
+		return session.draft.pick("gallery");
+	};
+	return { session, leave, messages, last, say, attach };
+}
+
+export const lastPrompt = (): string => phone.model.replies.at(-1)?.prompt ?? "";
+
+notices.subscribe((notice) => notice && phone.notices.push(notice.text));
+AppState.addEventListener = (_, listener) => {
+	stateListeners.add(listener);
+	return { remove: () => void stateListeners.delete(listener) };
+};
+beforeEach(resetPhone);
+afterAll(resetPhone);
