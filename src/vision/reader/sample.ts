@@ -1,0 +1,53 @@
+import type { Pixels } from "../TextReader";
+import type { Box } from "./box";
+
+/** A model's input: planar BGR in -1..1. Columns from `width` to `stride` are padding, and stay 0. */
+export type Tensor = { data: Float32Array; width: number; height: number; stride: number };
+
+export function emptyTensor(width: number, height: number, stride = width): Tensor {
+	return { data: new Float32Array(3 * stride * height), width, height, stride };
+}
+
+/** Fills a tensor's rows from a box of the photo, bilinearly. Outside the photo, its edge repeats. */
+export function sampleRows(
+	pixels: Pixels,
+	box: Box,
+	tensor: Tensor,
+	fromRow = 0,
+	toRow = tensor.height,
+): void {
+	const { data: source } = pixels;
+	const { data: out, width, height, stride } = tensor;
+	const green = stride * height;
+	const red = 2 * green;
+	const rowBytes = pixels.width * 4;
+	const cos = Math.cos(box.angle);
+	const sin = Math.sin(box.angle);
+	const stepX = (cos * box.width) / width;
+	const stepY = (sin * box.width) / width;
+	const maxX = pixels.width - 1.001;
+	const maxY = pixels.height - 1.001;
+	for (let row = fromRow; row < toRow; row++) {
+		const across = ((row + 0.5) / height - 0.5) * box.height;
+		let x = box.x - 0.5 + stepX * (0.5 - width / 2) - sin * across;
+		let y = box.y - 0.5 + stepY * (0.5 - width / 2) + cos * across;
+		for (let at = row * stride, end = at + width; at < end; at++, x += stepX, y += stepY) {
+			const insideX = x < 0 ? 0 : x > maxX ? maxX : x;
+			const insideY = y < 0 ? 0 : y > maxY ? maxY : y;
+			const left = insideX | 0;
+			const top = insideY | 0;
+			// The four weights carry the division that scales a byte to 0..2.
+			const lower = (insideY - top) / 127.5;
+			const upper = 1 / 127.5 - lower;
+			const b = (insideX - left) * upper;
+			const a = upper - b;
+			const d = (insideX - left) * lower;
+			const c = lower - d;
+			const p = top * rowBytes + left * 4;
+			const q = p + rowBytes;
+			out[at] = source[p + 2] * a + source[p + 6] * b + source[q + 2] * c + source[q + 6] * d - 1;
+			out[at + green] = source[p + 1] * a + source[p + 5] * b + source[q + 1] * c + source[q + 5] * d - 1;
+			out[at + red] = source[p] * a + source[p + 4] * b + source[q] * c + source[q + 4] * d - 1;
+		}
+	}
+}
