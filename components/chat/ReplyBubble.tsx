@@ -21,12 +21,15 @@ export function ReplyBubble({ message, last, menu }: BubbleProps) {
 	);
 	const { text, details, status } = message;
 	const spoken = live ? PHASES[live.phase] : details.doubtedLines ? text || NO_TEXT : plainText(text);
+	const hasControls = !live && (details.task === "objects" || /```|https?:/.test(text));
 	const hasBubble = live !== null || spoken !== "";
 	return (
 		<View style={styles.side}>
 			{hasBubble && (
 				<Pressable
 					{...menu.bubbleProps}
+					// Grouped, its links and Copy buttons would be out of a screen reader's reach.
+					accessible={!hasControls}
 					role="article"
 					aria-label={`Assistant: ${spoken}`}
 					aria-busy={live !== null}

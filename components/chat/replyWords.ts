@@ -31,6 +31,6 @@ export function photoNotes({ text, details }: StoredMessage): string[] {
 			? ["Read by the assistant and not the text reader, so it may be inexact."]
 			: []),
 		...(details.doubtedLines?.length ? ["Underlined lines were hard to read."] : []),
-		"The assistant can misread photos. Check anything that matters.",
+		"The assistant can misread. Check anything that matters.",
 	];
 }

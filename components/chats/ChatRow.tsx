@@ -25,10 +25,10 @@ export function ChatRow({ chat, query }: { chat: ChatSummary; query: string }) {
 	const styles = useStyles();
 	const { chats } = useServices();
 	const swipeable = useRef<SwipeableMethods>(null);
-	// A swipe with a mouse ends in a click, which must not open the chat.
+	// A swipe with a mouse ends in a click, and a tap on an open row closes it. Neither opens the chat.
 	const swiped = useRef(false);
-	const noteSwipe = () => {
-		swiped.current = true;
+	const setSwiped = (value: boolean) => () => {
+		swiped.current = value;
 	};
 	const date = shortDate(chat.updatedAt);
 	const { before, match, after } = excerpt(oneLine(plainText(chat.preview)), query);
@@ -43,12 +43,11 @@ export function ChatRow({ chat, query }: { chat: ChatSummary; query: string }) {
 	};
 	return (
 		<Swipeable
-			key={chat.id}
 			ref={swipeable}
 			overshootRight={false}
 			containerStyle={styles.row}
-			onSwipeableOpenStartDrag={noteSwipe}
-			onSwipeableCloseStartDrag={noteSwipe}
+			onSwipeableOpenStartDrag={setSwiped(true)}
+			onSwipeableClose={setSwiped(false)}
 			onSwipeableWillOpen={haptics.swipe}
 			renderRightActions={() => (
 				<View style={styles.behind}>
@@ -65,9 +64,6 @@ export function ChatRow({ chat, query }: { chat: ChatSummary; query: string }) {
 			<View style={styles.backing}>
 				<Tappable
 					label={`${chat.title}, ${date}, ${before}${match}${after}`}
-					onPressIn={() => {
-						swiped.current = false;
-					}}
 					onPress={open}
 					onLongPress={() => swiped.current || showMenu(chat.title, chatMenu(chats, chat))}
 					accessibilityActions={ACTIONS}

@@ -51,7 +51,7 @@ export function ChatsScreen() {
 						<FlashList
 							data={rows}
 							keyExtractor={(chat) => chat.id}
-							renderItem={({ item }) => <ChatRow chat={item} query={query} />}
+							renderItem={({ item }) => <ChatRow key={item.id} chat={item} query={query} />}
 							onEndReached={loadMore}
 							maintainVisibleContentPosition={{ disabled: true }}
 							keyboardShouldPersistTaps="handled"

@@ -20,7 +20,7 @@ export function TabBar() {
 				tabBarActiveTintColor: colors.text,
 				tabBarInactiveTintColor: colors.quiet,
 				tabBarLabelPosition: "below-icon",
-				tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
+				tabBarLabelStyle: { fontFamily: "System", fontSize: 12, lineHeight: 16, fontWeight: "600" },
 				tabBarStyle: { height: 60 + bottom, paddingTop: 2, borderTopColor: colors.inset },
 			}}
 		>

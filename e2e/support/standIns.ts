@@ -1,9 +1,10 @@
 import { edge } from "@/src/edge";
 import { StandInModel } from "@/src/engine/standIn";
 import type { PhotoSource } from "@/src/platform/picker";
+import type { Reading } from "@/src/storage/records";
 
 /** What a test may set before the page loads, as `standInSetup`, or later through `standIns`. */
-export type StandInSetup = { model?: Partial<StandInModel>; denied?: PhotoSource[] };
+export type StandInSetup = { model?: Partial<StandInModel>; denied?: PhotoSource[]; reading?: Reading };
 
 declare global {
 	var standInSetup: StandInSetup | undefined;
@@ -17,6 +18,8 @@ globalThis.standIns = { model, denied: setup.denied ?? [] };
 const { picker } = edge;
 edge.initLlama = model.initLlama;
 edge.openBundledModel = async () => model.bundled;
+const { reading } = setup;
+edge.openTextReader = async () => (reading ? async () => reading : null);
 edge.picker = {
 	...picker,
 	pick: async (source) => (standIns.denied.includes(source) ? { outcome: "denied" } : picker.pick(source)),
