@@ -2,7 +2,8 @@ import type { TokenData } from "llama.rn";
 import { z } from "zod";
 import type { ModelPaths } from "@/src/engine/binding";
 import type { ModelId } from "@/src/engine/catalogue/files";
-import { completionSchema, contextSchema, projectorSchema, textSchema } from "./requests";
+import type { HostReader } from "./HostReader";
+import { completionSchema, contextSchema, pixelsSchema, projectorSchema, textSchema } from "./requests";
 import { Lease, type SharedContext } from "./SharedContext";
 
 export type HostedModel = ModelPaths & { id: ModelId; note?: string | null };
@@ -19,8 +20,9 @@ export type HostCalls = ReturnType<typeof createCalls>["calls"];
 const id = z.int();
 
 /** The calls of one page, and `end`, for when that page has gone. */
-export function createCalls(hosted: Hosted, page: PageEvents) {
+export function createCalls(hosted: Hosted, reader: HostReader | null, page: PageEvents) {
 	let current: { handle: number; lease: Lease } | null = null;
+	const readings = new Map<number, AbortController>();
 
 	const served = () => {
 		if (!hosted) throw new Error("This preview was started without a model.");
@@ -53,8 +55,21 @@ export function createCalls(hosted: Hosted, page: PageEvents) {
 		),
 		releaseMultimodal: checked(z.tuple([id]), (handle) => engine().releaseProjector(leaseOf(handle))),
 		release: checked(z.tuple([id]), (handle) => engine().release(leaseOf(handle))),
+		hasReader: checked(z.tuple([]), () => reader !== null),
+		readText: checked(z.tuple([id, pixelsSchema]), (job, pixels) => {
+			if (!reader) throw new Error("This preview was started without a text reader.");
+			if (readings.has(job)) throw new Error("A reading with this number is in progress.");
+			const control = new AbortController();
+			readings.set(job, control);
+			return reader.read(pixels, control.signal).finally(() => readings.delete(job));
+		}),
+		stopReading: checked(z.tuple([id]), (job) => readings.get(job)?.abort(new Error("Stopped"))),
 	};
-	return { calls, end: () => hosted?.context.abandon(current?.lease ?? null) };
+	const end = () => {
+		for (const control of readings.values()) control.abort();
+		return hosted?.context.abandon(current?.lease ?? null);
+	};
+	return { calls, end };
 }
 
 /** A call that runs only on arguments that fit `schema`. */

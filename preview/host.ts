@@ -6,7 +6,9 @@ import sirv from "sirv";
 import { type WebSocket, WebSocketServer } from "ws";
 import { z } from "zod";
 import { errorCode, SetupError } from "@/scripts/lib/command";
+import type { ReaderFiles } from "@/src/platform/textReaderSessions";
 import { createCalls, type HostCalls, type Hosted, type HostedModel, type PageEvents } from "./calls";
+import { HostReader } from "./HostReader";
 import { loadLlama } from "./llama";
 import { SharedContext } from "./SharedContext";
 import { MAX_MESSAGE_BYTES, packMessage, SOCKET_PATH, unpackMessage } from "./wire";
@@ -44,17 +46,19 @@ const envelopeSchema = z.object({
 });
 
 /**
- * Serves the exported web app on loopback, and runs its llama.rn calls. Port 0 takes any free port.
+ * Serves the exported web app on loopback, and runs its model and text reader. Port 0 takes any free port.
  * Without a `model` it serves the app alone, which is all that the stand-ins need.
  */
 export async function startHost(options: {
 	port: number;
 	webRoot: string;
 	model?: HostedModel;
+	reader?: ReaderFiles;
 }): Promise<PreviewHost> {
 	const { port, webRoot, model } = options;
 	if (model) await loadLlama();
 	const hosted: Hosted = model ? { model, context: new SharedContext(model) } : null;
+	const reader = options.reader ? new HostReader(options.reader) : null;
 
 	const serveFile = sirv(webRoot, { single: true, dev: true, etag: true });
 	const server = createServer((request, response) => {
@@ -71,7 +75,7 @@ export async function startHost(options: {
 		if (!isOwnPage(request, { originRequired: true })) {
 			return void socket.end("HTTP/1.1 403 Forbidden\r\n\r\n", () => socket.destroy());
 		}
-		sockets.handleUpgrade(request, socket, head, (page) => servePage(page, hosted));
+		sockets.handleUpgrade(request, socket, head, (page) => servePage(page, hosted, reader));
 	});
 
 	return {
@@ -81,7 +85,7 @@ export async function startHost(options: {
 			for (const page of sockets.clients) page.terminate();
 			server.closeAllConnections();
 			await closed;
-			await hosted?.context.close();
+			await Promise.all([hosted?.context.close(), reader?.close()]);
 		},
 	};
 }
@@ -115,8 +119,8 @@ function isOwnPage(
 	return headers.origin === undefined ? !originRequired : headers.origin === `http://${headers.host}`;
 }
 
-function servePage(socket: WebSocket, hosted: Hosted): void {
-	const { calls, end } = createCalls(hosted, {
+function servePage(socket: WebSocket, hosted: Hosted, reader: HostReader | null): void {
+	const { calls, end } = createCalls(hosted, reader, {
 		report: (listener, update) => void rpc.$callEvent("report", listener, update),
 	});
 	const rpc = createBirpc<PageEvents, HostCalls>(calls, {

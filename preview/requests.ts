@@ -52,6 +52,15 @@ export const completionSchema = z.strictObject({
 	enable_thinking: toggle,
 });
 
+/** RGBA for the text reader. The size of a message limits the area. */
+export const pixelsSchema = z
+	.strictObject({
+		data: z.custom<Uint8Array>((data) => data instanceof Uint8Array),
+		width: z.int().min(1),
+		height: z.int().min(1),
+	})
+	.refine(({ data, width, height }) => data.length === width * height * 4, "Each pixel must have four bytes");
+
 export type ContextRequest = z.infer<typeof contextSchema>;
 export type ProjectorRequest = z.infer<typeof projectorSchema>;
 export type CompletionRequest = z.infer<typeof completionSchema>;

@@ -1,10 +1,11 @@
-/** `npm run ios` and `npm run android`: fetches the model, generates the native project and builds it. */
+/** `npm run ios` and `npm run android`: fetches the models, generates the native project and builds it. */
 import { spawnSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import { homedir } from "node:os";
 import path from "node:path";
 import type { BundleRequest } from "@/plugins/withBundledFiles";
 import { obtainModel } from "./models/obtain";
+import { obtainReader, SHIPPED_READER } from "./models/obtainReader";
 import { expoRunArguments, parsePhoneOptions } from "./phone/options";
 import { type Computer, requireAndroidTools, requireIosTools } from "./phone/toolchain";
 
@@ -32,9 +33,13 @@ async function main(): Promise<void> {
 	if (options.platform === "ios") requireIosTools(computer);
 	else process.env.ANDROID_HOME = requireAndroidTools(computer);
 
+	const reader = await obtainReader(options.reader);
 	const { id, weights, projector } = await obtainModel(options.model);
 	const request: BundleRequest = {
-		sets: { model: { id, files: { weights, projector } } },
+		sets: {
+			model: { id, files: { weights, projector } },
+			reader: { id: options.reader === undefined ? SHIPPED_READER : "custom", files: reader },
+		},
 		assetPacks: options.bundle,
 	};
 	process.env.HEARTH_BUNDLE = JSON.stringify(request);

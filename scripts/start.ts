@@ -3,15 +3,17 @@ import { requireFreePort, startHost } from "@/preview/host";
 import { desktopThreads, loadLlama } from "@/preview/llama";
 import { runScript, SetupError } from "./lib/command";
 import { obtainPreviewModel } from "./models/preview";
+import { obtainPreviewReader } from "./models/previewReader";
 import { buildWeb } from "./webBuild";
 
-const USAGE = "Usage: npm start -- [--port N] [--model NAME|FOLDER] [--threads N]";
+const USAGE = "Usage: npm start -- [--port N] [--model NAME|FOLDER] [--reader FOLDER] [--threads N]";
 
 runScript(async () => {
 	const { values } = parseArgs({
 		options: {
 			port: { type: "string", default: "8081" },
 			model: { type: "string" },
+			reader: { type: "string" },
 			threads: { type: "string" },
 			help: { type: "boolean" },
 		},
@@ -25,9 +27,12 @@ runScript(async () => {
 	const threads = desktopThreads();
 	await requireFreePort(port);
 
-	const model = await obtainPreviewModel(values.model);
+	const { reader, note: readerNote } = await obtainPreviewReader(values.reader);
+	if (readerNote) console.error(readerNote);
+	const obtained = await obtainPreviewModel(values.model);
+	const model = { ...obtained, note: [obtained.note, readerNote].filter(Boolean).join(" ") || null };
 	await loadLlama();
-	const host = await startHost({ port, webRoot: await buildWeb("app"), model });
+	const host = await startHost({ port, webRoot: await buildWeb("app"), model, reader });
 	console.log(`\nHearth is at ${host.url}\nModel: ${model.id}. Threads: ${threads}. Ctrl+C stops it.`);
 
 	// `once`, so that a second signal ends the process without waiting for a photo to finish encoding.

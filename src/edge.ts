@@ -3,6 +3,7 @@ import { openBundledModel } from "./platform/bundledModel";
 import { type Device, device } from "./platform/device";
 import { initLlama } from "./platform/llama";
 import { picker } from "./platform/picker";
+import { openTextReader } from "./platform/textReader";
 import type { TextReader } from "./vision/TextReader";
 
 type Edge = {
@@ -14,4 +15,4 @@ type Edge = {
 };
 
 /** The real services that the app is built on. Tests swap these, before the app starts, and nothing else. */
-export const edge: Edge = { initLlama, openBundledModel, openTextReader: async () => null, device, picker };
+export const edge: Edge = { initLlama, openBundledModel, openTextReader, device, picker };

@@ -4,6 +4,8 @@ import { SHIPPED_MODEL } from "@/src/engine/catalogue/files";
 export type PhoneOptions = {
 	platform: "ios" | "android";
 	model: string;
+	/** A folder with a text reader to build in, in place of the shipped one. */
+	reader: string | undefined;
 	release: boolean;
 	/** An Android App Bundle for Play, which is always a release. */
 	bundle: boolean;
@@ -11,7 +13,8 @@ export type PhoneOptions = {
 	device: boolean;
 };
 
-const USAGE = "Usage: npm run ios|android -- [--model NAME|FOLDER] [--release] [--device] [--bundle]";
+const USAGE =
+	"Usage: npm run ios|android -- [--model NAME|FOLDER] [--reader FOLDER] [--release] [--device] [--bundle]";
 
 export function parsePhoneOptions(args: string[]): PhoneOptions {
 	const { values, positionals } = parseArgs({
@@ -19,6 +22,7 @@ export function parsePhoneOptions(args: string[]): PhoneOptions {
 		allowPositionals: true,
 		options: {
 			model: { type: "string" },
+			reader: { type: "string" },
 			release: { type: "boolean" },
 			bundle: { type: "boolean" },
 			device: { type: "boolean" },
@@ -29,7 +33,7 @@ export function parsePhoneOptions(args: string[]): PhoneOptions {
 	const { model = SHIPPED_MODEL, release = false, bundle = false, device = false } = values;
 	if (bundle && platform === "ios")
 		throw new Error("--bundle is for Android. For the App Store, archive in Xcode.");
-	return { platform, model, release: release || bundle, bundle, device };
+	return { platform, model, reader: values.reader, release: release || bundle, bundle, device };
 }
 
 /** The arguments of the Expo command that compiles the app and installs it. */
