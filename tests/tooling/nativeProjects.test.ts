@@ -193,6 +193,16 @@ describe("both projects", () => {
 		}
 	});
 
+	it("link ONNX Runtime as a React Native module, which is what registers it", async () => {
+		const linked = async (platform: string) => {
+			const args = ["react-native-config", "--json", "--platform", platform];
+			const { dependencies } = JSON.parse(await expoCli("autolinking", args, projectRoot));
+			return dependencies["onnxruntime-react-native"]?.platforms[platform];
+		};
+		assert.equal((await linked("android"))?.packageInstance, "new OnnxruntimePackage()");
+		assert.match((await linked("ios"))?.podspecPath ?? "", /onnxruntime-react-native\.podspec$/);
+	});
+
 	it("leave package.json as it is", () => {
 		assert.equal(read(app, "package.json"), read(projectRoot, "package.json"));
 	});

@@ -32,6 +32,11 @@ for (const platform of ["ios", "android"]) {
 			assert.deepEqual(modulesLike(/bundledFiles\/access/), [`/src/platform/bundledFiles/${access}`]);
 		});
 
+		it("holds the text reader and its runtime", () => {
+			assert.notDeepEqual(modulesLike(/^\/src\/vision\/reader\//), []);
+			assert.notDeepEqual(modulesLike(/node_modules\/onnxruntime-react-native\//), []);
+		});
+
 		it("holds no stand-in", () => {
 			assert.deepEqual(modulesLike(/^\/src\/.*standIn/i), []);
 			assert.ok(!read(bundle()).includes("stand-in reply"));
@@ -43,7 +48,7 @@ for (const platform of ["ios", "android"]) {
 				[],
 			);
 			assert.deepEqual(
-				modulesLike(/node_modules\/(birpc|idb-keyval|onnxruntime-node|react-native-web)\//),
+				modulesLike(/node_modules\/(@gutenye|birpc|idb-keyval|onnxruntime-node|react-native-web)\//),
 				[],
 			);
 		});

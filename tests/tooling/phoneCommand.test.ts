@@ -10,6 +10,11 @@ it("builds the shipped model unless another is named", () => {
 	assert.equal(parsePhoneOptions(["android", "--model", "qwen3.5-2b"]).model, "qwen3.5-2b");
 });
 
+it("builds the shipped reader unless a folder is named", () => {
+	assert.equal(parsePhoneOptions(["ios"]).reader, undefined);
+	assert.equal(parsePhoneOptions(["ios", "--reader", "mine"]).reader, "mine");
+});
+
 it("asks each platform for a release in its own words", () => {
 	const command = (...args: string[]) => expoRunArguments(parsePhoneOptions(args)).join(" ");
 	assert.equal(command("android"), "run:android");
