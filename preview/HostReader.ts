@@ -12,7 +12,7 @@ import type { Pixels } from "@/src/vision/TextReader";
 import { desktopThreads } from "./llama";
 
 /** Loads the reader's models on this machine. ONNX Runtime is not loaded before the first call. */
-export async function loadReader(files: ReaderFiles): Promise<ReaderModels & ReaderSessions> {
+async function loadReader(files: ReaderFiles): Promise<ReaderModels & ReaderSessions> {
 	const alphabet = parseAlphabet(await readFile(files.alphabet, "utf8"));
 	const runtime: typeof import("onnxruntime-node") = require("onnxruntime-node");
 	const sessions = await openReaderSessions(runtime, files, {
