@@ -5,7 +5,12 @@ import { lookAhead } from "./lookAhead";
 import { cleanTitle } from "./messages";
 import type { ChatParts } from "./parts";
 
-type Open = { session: ChatSession; screens: number; restored: Promise<void> };
+type Open = {
+	session: ChatSession;
+	/** For each screen that shows it, the function that ends its reading ahead. */
+	screens: Set<() => void>;
+	restored: Promise<void>;
+};
 
 /** All chats, and the few that are in memory: those on screen, and the one that is being answered. */
 export class Chats {
@@ -27,19 +32,19 @@ export class Chats {
 	show(id: string, matchId?: string): () => void {
 		const entry = this.entry(id);
 		const { transcript, draft } = entry.session;
-		entry.screens++;
-		this.closeUnused();
 		const stopLooking = lookAhead(entry.session, this.parts);
+		entry.screens.add(stopLooking);
+		this.closeUnused();
 		if (matchId || !transcript.state.getState().loaded)
 			entry.restored.then(() => transcript.load(matchId)).catch(report);
 		return () => {
-			entry.screens--;
+			if (!entry.screens.delete(stopLooking)) return;
 			stopLooking();
 			draft.flush().catch(report);
 		};
 	}
 
-	/** Puts a photo in a chat's draft, whether or not the chat is open. */
+	/** Changes a chat's draft, whether or not the chat is open. */
 	async withDraft(id: string, change: (draft: ChatSession["draft"]) => Promise<void>): Promise<void> {
 		const { session, restored } = this.entry(id);
 		await restored;
@@ -72,17 +77,20 @@ export class Chats {
 		let entry = this.open.get(id);
 		if (!entry) {
 			const session = new ChatSession(id, this.parts);
-			entry = { session, screens: 0, restored: session.draft.restore().catch(report) };
+			entry = { session, screens: new Set(), restored: session.draft.restore().catch(report) };
 			this.open.set(id, entry);
 		}
 		return entry;
 	}
 
 	private async discard(id: string): Promise<void> {
-		const draft = this.open.get(id)?.session.draft;
-		const photo = draft?.state.getState().photo;
-		draft?.cancelSave();
+		const entry = this.open.get(id);
+		if (!entry) return;
 		this.open.delete(id);
+		for (const stopLooking of entry.screens) stopLooking();
+		entry.screens.clear();
+		entry.session.draft.cancelSave();
+		const { photo } = entry.session.draft.state.getState();
 		if (!photo) return;
 		this.parts.photos.stopReading(photo.id);
 		await this.parts.photos.release(photo.id);
@@ -92,7 +100,7 @@ export class Chats {
 		const answering = this.parts.replies.live.getState()?.chatId;
 		for (const [id, { screens, session }] of this.open) {
 			const { attaching, photo } = session.draft.state.getState();
-			if (screens === 0 && id !== answering && !attaching && !photo) this.open.delete(id);
+			if (screens.size === 0 && id !== answering && !attaching && !photo) this.open.delete(id);
 		}
 	}
 }
