@@ -24,7 +24,7 @@ const STEP = 0.05;
 const GROWTH = 1.2;
 const BRACKET = { side: 22, line: 4 };
 
-const CORNERS: (Corner & { label: string })[] = [
+const FRAME_HANDLES: (Corner & { label: string })[] = [
 	{ label: "Top left corner", x: -1, y: -1 },
 	{ label: "Top right corner", x: 1, y: -1 },
 	{ label: "Bottom left corner", x: -1, y: 1 },
@@ -74,7 +74,7 @@ export function AreaFrame({ photo, ...frame }: Props) {
 				resized={(direction) => scaleArea(area, GROWTH ** direction, least)}
 				style={[styles.frame, box]}
 			/>
-			{CORNERS.map(({ label, ...corner }) => (
+			{FRAME_HANDLES.map(({ label, ...corner }) => (
 				<Grip
 					key={label}
 					{...frame}
