@@ -21,17 +21,8 @@ export function project({ x, y }: Point, angle: number): Point {
 	return { x: x * cos + y * sin, y: y * cos - x * sin };
 }
 
-export function corners(box: Box): Point[] {
-	return [-0.5, 0.5].flatMap((along) =>
-		[-0.5, 0.5].map((across) => {
-			const offset = project({ x: along * box.width, y: across * box.height }, -box.angle);
-			return { x: box.x + offset.x, y: box.y + offset.y };
-		}),
-	);
-}
-
 /** The tightest box at a given angle round some points. */
-export function boxAround(points: Point[], angle: number): Box {
+function boxAround(points: Point[], angle: number): Box {
 	const cos = Math.cos(angle);
 	const sin = Math.sin(angle);
 	let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
@@ -53,7 +44,7 @@ export function smallestBox(points: Point[]): Box {
 	const quarter = Math.PI / 2;
 	return hull
 		.map((from, index) => {
-			const to = hull[(index + 1) % hull.length];
+			const to = hull[index + 1] ?? hull[0] ?? from;
 			const angle = Math.atan2(to.y - from.y, to.x - from.x);
 			return boxAround(hull, angle - quarter * Math.round(angle / quarter));
 		})
@@ -69,12 +60,34 @@ function halfHull(sorted: Point[]): Point[] {
 	const chain: Point[] = [];
 	for (const next of sorted) {
 		while (chain.length > 1) {
-			const a = chain[chain.length - 2];
-			const b = chain[chain.length - 1];
+			const a = chain[chain.length - 2] as Point;
+			const b = chain[chain.length - 1] as Point;
 			if ((b.x - a.x) * (next.y - a.y) > (b.y - a.y) * (next.x - a.x)) break;
 			chain.pop();
 		}
 		chain.push(next);
 	}
 	return chain.slice(0, -1);
+}
+
+/** The same area, turned by quarters to point as nearly as it can in a direction. */
+export function facing(box: Box, angle: number): Box {
+	return turnBox(box, Math.round(wrapAngle(angle - box.angle) / (Math.PI / 2)));
+}
+
+/** The same area, read along its longer side. */
+export function lengthwise(box: Box): Box {
+	return box.height > box.width ? turnBox(box, 1) : box;
+}
+
+/** The direction that most of the text runs in. Long lines count most, and lines at odds with the rest not at all. */
+export function mainDirection(boxes: Box[]): number {
+	const mean = (some: Box[]) => {
+		const pull = (part: (angle: number) => number) =>
+			some.reduce((sum, box) => sum + (box.width ** 2 / box.height) * part(box.angle), 0);
+		return Math.atan2(pull(Math.sin), pull(Math.cos));
+	};
+	const rough = mean(boxes);
+	const agreeing = boxes.filter((box) => Math.abs(wrapAngle(box.angle - rough)) < Math.PI / 6);
+	return agreeing.length > 0 ? mean(agreeing) : rough;
 }

@@ -1,28 +1,50 @@
-import type { Reading } from "@/src/storage/records";
+import type { Reading, TextLine } from "@/src/storage/records";
 import type { Pixels } from "../TextReader";
 import { detectLines } from "./detect";
 import type { ReaderModels } from "./models";
+import { readingOrder } from "./order";
+import { readRegions } from "./orient";
 import { pacer } from "./pace";
-import { recogniseLine } from "./recognise";
+import { type Line, recogniseLine } from "./recognise";
+import { isDoubted, isForeign, legibleLines } from "./verdict";
 
 export type { ReaderModels, Run } from "./models";
 
+/**
+ * Reads the text in a photo, whichever way up it lies. A `foreign` reading holds no text, since what was made of it
+ * is wrong. It rejects with an AbortError once `signal` aborts, after at most the model run under way.
+ */
 export async function readText(models: ReaderModels, pixels: Pixels, signal: AbortSignal): Promise<Reading> {
 	const pause = pacer(signal);
-	const lines: Reading["lines"] = [];
-	for (const box of await detectLines(models.detect, pixels, pause)) {
+	await pause();
+	const isSliver = Math.min(pixels.width, pixels.height) < 2;
+	const regions = isSliver ? [] : await detectLines(models.detect, pixels, pause);
+	const found = await readRegions(regions, async (box) => {
 		await pause();
-		const { text, confidence } = await recogniseLine(models, pixels, box);
-		const { width, height } = pixels;
-		const fractions = {
+		return recogniseLine(models, pixels, box);
+	});
+	await pause();
+	if (isForeign(found)) return { outcome: "foreign", text: "", doubtedLines: [], lines: [] };
+	const rows = readingOrder(legibleLines(found));
+	return {
+		outcome: "read",
+		text: rows.map((row) => row.map((line) => line.text).join(" ")).join("\n"),
+		doubtedLines: rows.flatMap((row, index) => (row.some(isDoubted) ? [index] : [])),
+		lines: rows.flat().map((line) => toTextLine(line, pixels)),
+	};
+}
+
+function toTextLine(line: Line, { width, height }: Pixels): TextLine {
+	const { box } = line;
+	return {
+		text: line.text,
+		doubted: isDoubted(line),
+		box: {
 			x: box.x / width,
 			y: box.y / height,
 			width: box.width / width,
 			height: box.height / height,
-		};
-		if (text && confidence >= 0.5)
-			lines.push({ text, doubted: confidence < 0.9, box: { ...box, ...fractions } });
-	}
-	const doubtedLines = lines.flatMap((line, index) => (line.doubted ? [index] : []));
-	return { outcome: "read", text: lines.map((line) => line.text).join("\n"), doubtedLines, lines };
+			angle: box.angle,
+		},
+	};
 }

@@ -1,28 +1,37 @@
 import type { Pixels } from "../TextReader";
 import type { Box } from "./box";
+import { type Decoded, decode } from "./decode";
 import type { ReaderModels } from "./models";
-import { emptyTensor, sampleRows } from "./sample";
+import { emptyTensor, sampleRows, type Tensor } from "./sample";
 
-export type Line = { box: Box; text: string; confidence: number };
+/** `striped`: the box holds upright bars, as a fence or a barcode does. So may a word such as "HILL". */
+export type Line = Decoded & { box: Box; striped: boolean };
 
+const HEIGHT = 48;
+const NARROWEST = 160;
+/** The output holds a row of the whole alphabet for each 8 columns, so a longer line is squeezed to bound memory. */
+const WIDEST = 3200;
+
+/** Reads a box in the direction that it points. */
 export async function recogniseLine(models: ReaderModels, pixels: Pixels, box: Box): Promise<Line> {
-	const width = Math.ceil((48 * box.width) / box.height);
-	const tensor = emptyTensor(width, 48, Math.max(width, 320));
+	const width = Math.min(WIDEST, Math.ceil((HEIGHT * box.width) / box.height));
+	const tensor = emptyTensor(width, HEIGHT, Math.max(width, NARROWEST));
 	sampleRows(pixels, box, tensor);
-	const { data, dims } = await models.recognise(tensor.data, [1, 3, 48, tensor.stride]);
-	const classes = dims[2];
-	if (classes !== models.alphabet.length + 2)
-		throw new Error("The alphabet does not match the text reader's model");
-	let [text, total, count, last] = ["", 0, 0, 0];
-	for (let start = 0; start < data.length; start += classes) {
-		let best = 0;
-		for (let at = 1; at < classes; at++) if (data[start + at] > data[start + best]) best = at;
-		if (best && best !== last) {
-			text += models.alphabet[best - 1] ?? " ";
-			total += data[start + best];
-			count++;
-		}
-		last = best;
-	}
-	return { box, text: text.trim(), confidence: count ? total / count : 0 };
+	const striped = isStriped(tensor);
+	const { data, dims } = await models.recognise(tensor.data, [1, 3, HEIGHT, tensor.stride]);
+	return { box, striped, ...decode(data, dims[2] ?? 0, models.alphabet) };
+}
+
+/** Bars look the same above and below their middle, and writing does not. */
+function isStriped({ data, width, height, stride }: Tensor): boolean {
+	const rowAt = (share: number) => {
+		const start = (height + Math.round(share * height)) * stride;
+		const green = data.subarray(start, start + width);
+		const mean = green.reduce((sum, value) => sum + value, 0) / width;
+		return green.map((value) => value - mean);
+	};
+	const dot = (a: Float32Array, b: Float32Array) =>
+		a.reduce((sum, value, x) => sum + value * (b[x] as number), 0);
+	const [upper, lower] = [rowAt(0.35), rowAt(0.65)];
+	return dot(upper, lower) > 0.85 * Math.sqrt(dot(upper, upper) * dot(lower, lower));
 }

@@ -32,8 +32,10 @@ export function sampleRows(
 		let x = box.x - 0.5 + stepX * (0.5 - width / 2) - sin * across;
 		let y = box.y - 0.5 + stepY * (0.5 - width / 2) + cos * across;
 		for (let at = row * stride, end = at + width; at < end; at++, x += stepX, y += stepY) {
+			// biome-ignore-start lint/complexity/useMathMinMax: without a JIT, a call for each pixel is slow
 			const insideX = x < 0 ? 0 : x > maxX ? maxX : x;
 			const insideY = y < 0 ? 0 : y > maxY ? maxY : y;
+			// biome-ignore-end lint/complexity/useMathMinMax: as above
 			const left = insideX | 0;
 			const top = insideY | 0;
 			// The four weights carry the division that scales a byte to 0..2.
@@ -45,9 +47,24 @@ export function sampleRows(
 			const c = lower - d;
 			const p = top * rowBytes + left * 4;
 			const q = p + rowBytes;
-			out[at] = source[p + 2] * a + source[p + 6] * b + source[q + 2] * c + source[q + 6] * d - 1;
-			out[at + green] = source[p + 1] * a + source[p + 5] * b + source[q + 1] * c + source[q + 5] * d - 1;
-			out[at + red] = source[p] * a + source[p + 4] * b + source[q] * c + source[q + 4] * d - 1;
+			out[at] =
+				(source[p + 2] as number) * a +
+				(source[p + 6] as number) * b +
+				(source[q + 2] as number) * c +
+				(source[q + 6] as number) * d -
+				1;
+			out[at + green] =
+				(source[p + 1] as number) * a +
+				(source[p + 5] as number) * b +
+				(source[q + 1] as number) * c +
+				(source[q + 5] as number) * d -
+				1;
+			out[at + red] =
+				(source[p] as number) * a +
+				(source[p + 4] as number) * b +
+				(source[q] as number) * c +
+				(source[q + 4] as number) * d -
+				1;
 		}
 	}
 }
