@@ -2,17 +2,19 @@ import type { Pixels } from "../TextReader";
 import type { Run } from "./models";
 import type { Pause } from "./pace";
 import { findRegions, type Region } from "./regions";
-import { emptyTensor, sampleRows } from "./sample";
+import { emptyTensor, type Levels, sampleRows } from "./sample";
 import { CELL, tilesAlong } from "./tiles";
 
 /** The detector's cost follows area, so the photo is scaled to an area and not to an edge. */
-const FIRST_LOOK_AREA = 800 * 600;
+const FIRST_LOOK_AREA = 864 * 640;
 /** A long screenshot or panorama is not squeezed below this; it is tiled instead. */
 const SHORTEST_SIDE = 544;
 const LARGEST_SCALE = 1.25;
 /** Lines thinner than this, in the detector's pixels, break up or run together. */
 const FINE_PRINT = 10;
 const ROWS_AT_ONCE = 32;
+/** With the recogniser's levels it still runs, but at half the contrast, and misses faint print. */
+const LEVELS: Levels = { mean: [0.485, 0.456, 0.406], deviation: [0.229, 0.224, 0.225] };
 
 /** Finds a box round each line of text. Which way a line reads is not known yet. */
 export async function detectLines(detect: Run, pixels: Pixels, pause: Pause): Promise<Region[]> {
@@ -43,7 +45,7 @@ async function detectAt(scale: number, detect: Run, pixels: Pixels, pause: Pause
 				height: down.size * cell.y,
 				angle: 0,
 			};
-			const tensor = emptyTensor(across.size, down.size);
+			const tensor = emptyTensor(LEVELS, across.size, down.size);
 			for (let row = 0; row < down.size; row += ROWS_AT_ONCE) {
 				sampleRows(pixels, area, tensor, row, row + ROWS_AT_ONCE);
 				await pause();

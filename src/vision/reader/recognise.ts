@@ -2,11 +2,12 @@ import type { Pixels } from "../TextReader";
 import type { Box } from "./box";
 import { type Decoded, decode } from "./decode";
 import type { ReaderModels } from "./models";
-import { emptyTensor, sampleRows, type Tensor } from "./sample";
+import { emptyTensor, type Levels, sampleRows, type Tensor } from "./sample";
 
 /** `striped`: the box holds upright bars, as a fence or a barcode does. So may a word such as "HILL". */
 export type Line = Decoded & { box: Box; striped: boolean };
 
+const LEVELS: Levels = { mean: [0.5, 0.5, 0.5], deviation: [0.5, 0.5, 0.5] };
 const HEIGHT = 48;
 const NARROWEST = 160;
 /** The output holds a row of the whole alphabet for each 8 columns, so a longer line is squeezed to bound memory. */
@@ -15,7 +16,7 @@ const WIDEST = 3200;
 /** Reads a box in the direction that it points. */
 export async function recogniseLine(models: ReaderModels, pixels: Pixels, box: Box): Promise<Line> {
 	const width = Math.min(WIDEST, Math.ceil((HEIGHT * box.width) / box.height));
-	const tensor = emptyTensor(width, HEIGHT, Math.max(width, NARROWEST));
+	const tensor = emptyTensor(LEVELS, width, HEIGHT, Math.max(width, NARROWEST));
 	sampleRows(pixels, box, tensor);
 	const striped = isStriped(tensor);
 	const { data, dims } = await models.recognise(tensor.data, [1, 3, HEIGHT, tensor.stride]);

@@ -1,11 +1,16 @@
 import type { Pixels } from "../TextReader";
 import type { Box } from "./box";
 
-/** A model's input: planar BGR in -1..1. Columns from `width` to `stride` are padding, and stay 0. */
-export type Tensor = { data: Float32Array; width: number; height: number; stride: number };
+type Channels = readonly [blue: number, green: number, red: number];
 
-export function emptyTensor(width: number, height: number, stride = width): Tensor {
-	return { data: new Float32Array(3 * stride * height), width, height, stride };
+/** The normalisation that a model was trained with, for values in 0..1. */
+export type Levels = { mean: Channels; deviation: Channels };
+
+/** A model's input: planar BGR. Columns from `width` to `stride` are padding, and stay 0. */
+export type Tensor = { data: Float32Array; levels: Levels; width: number; height: number; stride: number };
+
+export function emptyTensor(levels: Levels, width: number, height: number, stride = width): Tensor {
+	return { data: new Float32Array(3 * stride * height), levels, width, height, stride };
 }
 
 /** Fills a tensor's rows from a box of the photo, bilinearly. Outside the photo, its edge repeats. */
@@ -18,6 +23,8 @@ export function sampleRows(
 ): void {
 	const { data: source } = pixels;
 	const { data: out, width, height, stride } = tensor;
+	const [blueMean, greenMean, redMean] = tensor.levels.mean;
+	const [blueSpread, greenSpread, redSpread] = tensor.levels.deviation;
 	const green = stride * height;
 	const red = 2 * green;
 	const rowBytes = pixels.width * 4;
@@ -38,9 +45,9 @@ export function sampleRows(
 			// biome-ignore-end lint/complexity/useMathMinMax: as above
 			const left = insideX | 0;
 			const top = insideY | 0;
-			// The four weights carry the division that scales a byte to 0..2.
-			const lower = (insideY - top) / 127.5;
-			const upper = 1 / 127.5 - lower;
+			// The four weights carry the division that scales a byte to 0..1.
+			const lower = (insideY - top) / 255;
+			const upper = 1 / 255 - lower;
 			const b = (insideX - left) * upper;
 			const a = upper - b;
 			const d = (insideX - left) * lower;
@@ -48,23 +55,26 @@ export function sampleRows(
 			const p = top * rowBytes + left * 4;
 			const q = p + rowBytes;
 			out[at] =
-				(source[p + 2] as number) * a +
-				(source[p + 6] as number) * b +
-				(source[q + 2] as number) * c +
-				(source[q + 6] as number) * d -
-				1;
+				((source[p + 2] as number) * a +
+					(source[p + 6] as number) * b +
+					(source[q + 2] as number) * c +
+					(source[q + 6] as number) * d -
+					blueMean) /
+				blueSpread;
 			out[at + green] =
-				(source[p + 1] as number) * a +
-				(source[p + 5] as number) * b +
-				(source[q + 1] as number) * c +
-				(source[q + 5] as number) * d -
-				1;
+				((source[p + 1] as number) * a +
+					(source[p + 5] as number) * b +
+					(source[q + 1] as number) * c +
+					(source[q + 5] as number) * d -
+					greenMean) /
+				greenSpread;
 			out[at + red] =
-				(source[p] as number) * a +
-				(source[p + 4] as number) * b +
-				(source[q] as number) * c +
-				(source[q + 4] as number) * d -
-				1;
+				((source[p] as number) * a +
+					(source[p + 4] as number) * b +
+					(source[q] as number) * c +
+					(source[q + 4] as number) * d -
+					redMean) /
+				redSpread;
 		}
 	}
 }
