@@ -1,0 +1,3 @@
+export function DictationStatus() {
+	return null;
+}
