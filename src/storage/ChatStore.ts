@@ -54,9 +54,15 @@ export class ChatStore {
 		);
 	}
 
+	/** Adds a millisecond to the chat, so that it keeps its place in the list but is the newer in an import. */
 	async rename(id: string, title: string): Promise<void> {
 		await this.database.write((sql) =>
-			sql.runAsync("UPDATE conversations SET title = ?, folded = ? WHERE id = ?", [title, fold(title), id]),
+			sql.runAsync(
+				`UPDATE conversations
+				SET title = ?, folded = ?, updatedAt = strftime('%Y-%m-%dT%H:%M:%fZ', updatedAt, '+0.001 seconds')
+				WHERE id = ?`,
+				[title, fold(title), id],
+			),
 		);
 		this.changed();
 	}

@@ -73,7 +73,7 @@ export class Database {
 
 const KNOWN_FAILURES: [RegExp, string][] = [
 	[
-		/disk is full|SQLITE_FULL|ENOSPC|quota/i,
+		/disk is full|SQLITE_FULL|ENOSPC|quota|no space left|enough space/i,
 		"Storage is full, so this was not saved. Free some space and try again.",
 	],
 	[/malformed|not a database|corrupt/i, "Your data file is damaged. Hearth has left it as it is."],

@@ -73,13 +73,13 @@ export class PhotoStore {
 		return result;
 	}
 
-	/** Only safe while no photo is being attached: at launch, and after a wipe. */
-	async removeStrayFiles(): Promise<void> {
+	/** Without `among`, only safe while no photo is being attached: at launch, and after a wipe. */
+	async removeStrayFiles(among?: string[]): Promise<void> {
 		const rows = await this.database.read((sql) =>
 			sql.getAllAsync<{ filePath: string }>("SELECT filePath FROM attachments"),
 		);
 		const known = new Set(rows.map((row) => row.filePath));
-		const strays = (await photoFiles.list()).filter((name) => !known.has(name));
+		const strays = (among ?? (await photoFiles.list())).filter((name) => !known.has(name));
 		await Promise.all(strays.map((name) => photoFiles.remove(name)));
 	}
 }

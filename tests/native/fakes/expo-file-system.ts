@@ -76,6 +76,8 @@ abstract class Entry {
 	}
 }
 
+export const FileMode = { ReadOnly: "r", WriteOnly: "w" };
+
 export class File extends Entry {
 	get size() {
 		return this.exists ? fs.statSync(this.path).size : 0;
@@ -92,6 +94,23 @@ export class File extends Entry {
 		const written = diskFull ? bytes.subarray(0, bytes.length >> 1) : bytes;
 		fs.writeFileSync(this.path, written, { flag: options?.append ? "a" : "w" });
 		if (diskFull) throw new Error("No space left on device");
+	}
+	open(mode: string) {
+		const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? "r" : "r+");
+		return {
+			offset: 0,
+			readBytes(length: number) {
+				const bytes = new Uint8Array(length);
+				const read = fs.readSync(descriptor, bytes, 0, length, this.offset);
+				this.offset += read;
+				return bytes.subarray(0, read);
+			},
+			writeBytes(bytes: Uint8Array) {
+				if (diskFull) throw new Error("No space left on device");
+				this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+			},
+			close: () => fs.closeSync(descriptor),
+		};
 	}
 	bytesSync() {
 		return new Uint8Array(fs.readFileSync(this.path));

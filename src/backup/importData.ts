@@ -1,0 +1,91 @@
+import { archiveFile } from "@/src/platform/archiveFile";
+import type { Services } from "@/src/services";
+import type { Sql } from "@/src/storage/Database";
+import type { Storage } from "@/src/storage/openStorage";
+import type { Attachment } from "@/src/storage/records";
+import { pacer } from "@/src/vision/reader/pace";
+import type { Kind, Progress, Records } from "./format";
+import { Merge } from "./Merge";
+import { type OpenExport, openExport } from "./openExport";
+import { noRoom } from "./refusals";
+
+/** How many of each an import added. */
+export type Added = { chats: number; messages: number; entries: number };
+
+/** Text is stored beside its searchable form, and passes through the database's log. */
+const TEXT_COPIES = 4;
+
+async function count(sql: Sql): Promise<Added> {
+	const counts = await sql.getFirstAsync<Added>(
+		`SELECT (SELECT count(*) FROM conversations) AS chats, (SELECT count(*) FROM messages) AS messages,
+			(SELECT count(*) FROM entries) AS entries`,
+	);
+	return counts ?? { chats: 0, messages: 0, entries: 0 };
+}
+
+async function requireRoom(bytes: number): Promise<void> {
+	if (bytes > (await archiveFile.freeSpace())) throw noRoom(bytes);
+}
+
+/**
+ * Each photo's file is written before its row, and all rows go in one transaction. So a failure leaves only
+ * files with no row, which are removed here or, after a crash, at the next launch.
+ */
+async function mergeAll({ photos }: Storage, source: OpenExport, onProgress: Progress): Promise<Added> {
+	const written: string[] = [];
+	const each = <K extends Kind>(kind: K, add: (records: Records[K][]) => Promise<void>) =>
+		source.eachPart(kind, (records) => add(records).then(() => onProgress(source.progress())));
+
+	async function addPhotos(merge: Merge, records: Attachment[]) {
+		const known = await merge.existing("attachments", records);
+		const missing = records.filter(({ id }) => !known.has(id));
+		await requireRoom(source.photoBytes(missing));
+		for (const photo of missing) {
+			// The file gets a name of this app's making, and the size that it really has.
+			const { filePath, width, height } = await photos.saveFile(await source.readPhoto(photo));
+			written.push(filePath);
+			Object.assign(photo, { filePath, width, height });
+			onProgress(source.progress());
+		}
+		await merge.addPhotos(records);
+	}
+
+	try {
+		// Erasing drops the photos of entries that lost to a newer edit.
+		return await photos.erase(async (sql) => {
+			const before = await count(sql);
+			const merge = new Merge(sql);
+			await each("photos", (records) => addPhotos(merge, records));
+			await each("chats", (records) => merge.addChats(records));
+			await each("messages", (records) => merge.addMessages(records));
+			await each("entries", (records) => merge.addEntries(records));
+			await merge.orderMessages();
+			const { chats, messages, entries } = await count(sql);
+			return {
+				chats: chats - before.chats,
+				messages: messages - before.messages,
+				entries: entries - before.entries,
+			};
+		});
+	} catch (failure) {
+		await photos.removeStrayFiles(written).catch(() => {});
+		throw failure;
+	}
+}
+
+/** Has the user choose an export, and merges all of it or none. Null is Cancel. */
+export function importData(
+	{ storage, chats }: Pick<Services, "storage" | "chats">,
+	onProgress: Progress,
+): Promise<Added | null> {
+	return archiveFile.receive(async (file) => {
+		const source = await openExport(file, pacer(new AbortController().signal));
+		await requireRoom(source.textBytes * TEXT_COPIES);
+		await chats.flushDrafts();
+		await chats.discardAll();
+		const added = await mergeAll(storage, source, onProgress);
+		storage.chats.changed();
+		storage.entries.changed();
+		return added;
+	});
+}

@@ -1,0 +1,16 @@
+import { Refusal } from "@/src/refusal";
+
+const refuse = (reason: string) => new Refusal(`${reason} Nothing was imported.`);
+
+export const foreign = () => refuse("This file is not a Hearth export.");
+export const damaged = (how: string) => refuse(`This export is damaged: ${how}.`);
+export const newer = () =>
+	refuse("This export comes from a newer version of Hearth. Update the app to open it.");
+export const oversize = (what: string) =>
+	refuse(`This file is too large: ${what} is bigger than in any Hearth export.`);
+export const unreadable = () =>
+	refuse(
+		"This zip has a password, or a kind of compression that Hearth cannot open. Unzip it and zip it again.",
+	);
+export const noRoom = (bytes: number) =>
+	refuse(`This file is too large for the free space here. It needs about ${Math.ceil(bytes / 1e6)} MB.`);

@@ -1,0 +1,132 @@
+import { buf as crc32 } from "crc-32";
+import { Inflate } from "fflate";
+import type { Pause } from "@/src/vision/reader/pace";
+import { damaged, foreign, oversize, unreadable } from "../refusals";
+import {
+	type ByteSource,
+	concat,
+	LENGTH,
+	MAX_16,
+	MAX_32,
+	METHOD,
+	SIGNATURE,
+	uint,
+	ZIP64_EXTRA,
+} from "./layout";
+
+export type Member = {
+	name: string;
+	/** As the zip declares it. `read` refuses a member that unpacks to anything else. */
+	size: number;
+	read(): Promise<Uint8Array>;
+};
+
+type Listing = Record<"size" | "packedSize" | "at" | "flags" | "method" | "checksum", number> & {
+	name: string;
+};
+
+const ENCRYPTED = 1;
+const MEMBER_LIMIT = 32 * 2 ** 20;
+/** Over two million members. */
+const DIRECTORY_LIMIT = 256 * 2 ** 20;
+/** Deflate expands at most a thousandfold, so this bounds what one step can unpack. */
+const INFLATE_STEP = 16 * 1024;
+
+const cutShort = () => damaged("part of the file is missing");
+
+async function readExactly(file: ByteSource, at: number, length: number) {
+	if (at + length > file.size) throw cutShort();
+	return length === 0 ? new Uint8Array() : file.read(at, length);
+}
+
+async function findDirectory(file: ByteSource) {
+	const length = Math.min(file.size, LENGTH.locator64 + LENGTH.end + MAX_16);
+	const tail = await readExactly(file, file.size - length, length);
+	let end = length - LENGTH.end;
+	while (end >= 0 && uint(tail, end, 4) !== SIGNATURE.end) end--;
+	if (end < 0) {
+		const start = await readExactly(file, 0, Math.min(file.size, 4));
+		throw uint(start, 0, 4) === SIGNATURE.member ? cutShort() : foreign();
+	}
+	const locator = end - LENGTH.locator64;
+	if (uint(tail, locator, 4) !== SIGNATURE.locator64)
+		return { size: uint(tail, end + 12, 4), at: uint(tail, end + 16, 4) };
+	const end64 = await readExactly(file, uint(tail, locator + 8, 8), LENGTH.end64);
+	return { size: uint(end64, 40, 8), at: uint(end64, 48, 8) };
+}
+
+function widen(listing: Listing, extra: Uint8Array) {
+	let at = 0;
+	while (at < extra.length && uint(extra, at, 2) !== ZIP64_EXTRA) at += 4 + uint(extra, at + 2, 2);
+	for (const field of ["size", "packedSize", "at"] as const) {
+		if (listing[field] !== MAX_32 || at >= extra.length) continue;
+		listing[field] = uint(extra, at + 4, 8);
+		at += 8;
+	}
+}
+
+/** The listing at the start of `bytes`, and its length. */
+function parseListing(bytes: Uint8Array): [Listing, number] {
+	if (uint(bytes, 0, 4) !== SIGNATURE.listing) throw damaged("its list of files cannot be read");
+	const nameEnd = LENGTH.listing + uint(bytes, 28, 2);
+	const extraEnd = nameEnd + uint(bytes, 30, 2);
+	const listing = {
+		// The names that are looked up are ASCII, so a folder around them may be in any encoding.
+		name: String.fromCharCode(...bytes.subarray(LENGTH.listing, nameEnd)).replace(/\\/g, "/"),
+		flags: uint(bytes, 8, 2),
+		method: uint(bytes, 10, 2),
+		checksum: uint(bytes, 16, 4),
+		packedSize: uint(bytes, 20, 4),
+		size: uint(bytes, 24, 4),
+		at: uint(bytes, 42, 4),
+	};
+	widen(listing, bytes.subarray(nameEnd, extraEnd));
+	return [listing, extraEnd + uint(bytes, 32, 2)];
+}
+
+/** Null if the data is not deflate, or as soon as it outgrows `size`. */
+async function inflate(packed: Uint8Array, size: number, pause: Pause) {
+	const pieces: Uint8Array[] = [];
+	let length = 0;
+	const stream = new Inflate((piece) => {
+		pieces.push(piece);
+		length += piece.length;
+	});
+	for (let at = 0; at < packed.length; at += INFLATE_STEP) {
+		try {
+			stream.push(packed.subarray(at, at + INFLATE_STEP), at + INFLATE_STEP >= packed.length);
+		} catch {
+			return null;
+		}
+		if (length > size) return null;
+		await pause();
+	}
+	return concat(pieces);
+}
+
+async function unpack(file: ByteSource, listing: Listing, pause: Pause) {
+	const { name, size, packedSize, at, flags, method, checksum } = listing;
+	if (flags & ENCRYPTED || !Object.values(METHOD).includes(method)) throw unreadable();
+	if (Math.max(size, packedSize) > MEMBER_LIMIT) throw oversize(name);
+	const header = await readExactly(file, at, LENGTH.member);
+	const start = at + LENGTH.member + uint(header, 26, 2) + uint(header, 28, 2);
+	const packed = await readExactly(file, start, packedSize);
+	const content = method === METHOD.stored ? packed : await inflate(packed, size, pause);
+	if (content?.length !== size || crc32(content) >>> 0 !== checksum)
+		throw damaged(`${name} fails its checksum`);
+	await pause();
+	return content;
+}
+
+/** Lists a zip's members, and reads none of them. */
+export async function readZip(file: ByteSource, pause: Pause): Promise<Member[]> {
+	const { at, size } = await findDirectory(file);
+	if (size > DIRECTORY_LIMIT && size < file.size) throw oversize("its list of files");
+	const members: Member[] = [];
+	for (let rest = await readExactly(file, at, size); rest.length > 0; await pause()) {
+		const [listing, length] = parseListing(rest);
+		members.push({ name: listing.name, size: listing.size, read: () => unpack(file, listing, pause) });
+		rest = rest.subarray(length);
+	}
+	return members;
+}

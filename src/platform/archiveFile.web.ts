@@ -1,0 +1,36 @@
+import { getDocumentAsync } from "expo-document-picker";
+import type { ArchiveFile } from "./archiveFile";
+
+/** The last download's address. The browser gives no sign of when it has finished with it. */
+let offered = "";
+
+async function clear() {
+	URL.revokeObjectURL(offered);
+}
+
+export const archiveFile: ArchiveFile = {
+	async send(name, fill) {
+		await clear();
+		// The browser keeps blobs outside the page's memory, and on disk when they are large.
+		const pieces: Blob[] = [];
+		const result = await fill((bytes) => void pieces.push(new Blob([bytes.slice()])));
+		offered = URL.createObjectURL(new Blob(pieces, { type: "application/zip" }));
+		Object.assign(document.createElement("a"), { href: offered, download: name }).click();
+		return result;
+	},
+	async receive(use) {
+		const { assets } = await getDocumentAsync({ type: ".zip,application/zip", base64: false });
+		if (!assets?.[0]?.file) return null;
+		const { file, uri } = assets[0];
+		URL.revokeObjectURL(uri);
+		return use({
+			size: file.size,
+			read: async (at, length) => new Uint8Array(await file.slice(at, at + length).arrayBuffer()),
+		});
+	},
+	async freeSpace() {
+		const { quota = Number.POSITIVE_INFINITY, usage = 0 } = await navigator.storage.estimate();
+		return quota - usage;
+	},
+	clear,
+};

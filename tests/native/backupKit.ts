@@ -1,0 +1,66 @@
+import { exportData } from "@/src/backup/exportData";
+import { importData } from "@/src/backup/importData";
+import type { Services } from "@/src/services";
+import type { Attachment, Conversation, DiaryEntry, Message } from "@/src/storage/records";
+import { fakeDocuments } from "./fakes/expo-document-picker";
+import { fakeSharing } from "./fakes/expo-sharing";
+
+export const at = (minute: number) => new Date(Date.UTC(2026, 2, 4, 10, minute)).toISOString();
+
+export const chat = (id: string, more?: Partial<Conversation>): Conversation => ({
+	id,
+	title: id,
+	createdAt: at(0),
+	updatedAt: at(0),
+	messageCount: 0,
+	...more,
+});
+
+export const message = (id: string, more?: Partial<Message>): Message => ({
+	id,
+	conversationId: "chat",
+	role: "user",
+	text: id,
+	attachmentId: null,
+	source: "typed",
+	status: "done",
+	tokenCount: 7,
+	createdAt: at(0),
+	webResults: null,
+	details: {},
+	...more,
+});
+
+export const entry = (id: string, more?: Partial<DiaryEntry>): DiaryEntry => ({
+	id,
+	title: id,
+	body: "",
+	mood: "none",
+	attachmentId: null,
+	day: "2026-03-04",
+	createdAt: at(0),
+	updatedAt: at(0),
+	...more,
+});
+
+export const photo = (id: string, jpeg: Uint8Array): Attachment & { jpeg: Uint8Array } => ({
+	id,
+	kind: "image",
+	filePath: `${id}.jpg`,
+	width: 800,
+	height: 600,
+	createdAt: at(0),
+	reading: null,
+	jpeg,
+});
+
+export async function exportFrom({ storage }: Services): Promise<Uint8Array> {
+	await exportData(storage, () => {});
+	if (!fakeSharing.last) throw new Error("Nothing was shared");
+	return fakeSharing.last.bytes;
+}
+
+export function importInto(app: Services, zip: Uint8Array, onProgress = () => {}) {
+	fakeDocuments.next = zip;
+	return importData(app, onProgress);
+}
