@@ -4,15 +4,28 @@ import { type Device, device } from "./platform/device";
 import { initLlama } from "./platform/llama";
 import { picker } from "./platform/picker";
 import { openTextReader } from "./platform/textReader";
+import { httpSearchClient } from "./search/httpSearchClient";
+import type { SearchClient } from "./search/SearchClient";
 import type { TextReader } from "./vision/TextReader";
+import { deviceVoice } from "./voice/deviceVoice";
 
 type Edge = {
 	initLlama: InitLlama;
 	openBundledModel(): Promise<BundledModel>;
 	openTextReader(): Promise<TextReader | null>;
+	searchClient: SearchClient;
 	device: Device;
+	voice: typeof deviceVoice;
 	picker: typeof picker;
 };
 
 /** The real services that the app is built on. Tests swap these, before the app starts, and nothing else. */
-export const edge: Edge = { initLlama, openBundledModel, openTextReader, device, picker };
+export const edge: Edge = {
+	initLlama,
+	searchClient: httpSearchClient,
+	openBundledModel,
+	openTextReader,
+	device,
+	voice: deviceVoice,
+	picker,
+};

@@ -10,10 +10,12 @@ import type { ModelEngine } from "./engine/ModelEngine";
 import { report } from "./notices";
 import { onForegroundChange } from "./platform/foreground";
 import { recoverPhoto } from "./recoverPhoto";
+import { WebSearch } from "./search/WebSearch";
 import { Settings } from "./settings/Settings";
 import { flags } from "./storage/flags";
 import { openStorage } from "./storage/openStorage";
 import { Photos } from "./vision/Photos";
+import { Dictation } from "./voice/Dictation";
 
 export type Services = Awaited<ReturnType<typeof startServices>>;
 
@@ -33,7 +35,9 @@ export async function startServices() {
 	const engine: ModelEngine = new LlamaEngine({ initLlama, bundled, guard, lane });
 	const photos = new Photos({ store: storage.photos, picker, reader, lane });
 	const replies = new Replies(engine);
-	const parts = { engine, storage, settings, photos, replies };
+	const search = new WebSearch(edge.searchClient, settings);
+	await search.restore();
+	const parts = { engine, storage, settings, photos, replies, search };
 	const chats = new Chats(parts);
 	const keeper = new ModelKeeper(parts, launched !== null);
 
@@ -53,11 +57,12 @@ export async function startServices() {
 		...parts,
 		chats,
 		keeper,
+		dictation: new Dictation(edge.voice),
 		device,
 		modelNote: bundled.note,
 		hasReader: reader !== null,
 		/** The screen to go back to, if the app was killed behind the camera. */
-		interrupted: await recoverPhoto(picker, chats),
+		interrupted: await recoverPhoto({ photos, chats, storage }),
 		async close() {
 			for (const unsubscribe of subscriptions) unsubscribe();
 			await chats.discardAll();

@@ -1,10 +1,18 @@
 import { edge } from "@/src/edge";
 import { StandInModel } from "@/src/engine/standIn";
 import type { PhotoSource } from "@/src/platform/picker";
+import { StandInSearch } from "@/src/search/standIn";
 import type { Reading } from "@/src/storage/records";
+import { standInVoice, type VoiceSetup } from "@/src/voice/standIn";
 
 /** What a test may set before the page loads, as `standInSetup`, or later through `standIns`. */
-export type StandInSetup = { model?: Partial<StandInModel>; denied?: PhotoSource[]; reading?: Reading };
+export type StandInSetup = {
+	model?: Partial<StandInModel>;
+	denied?: PhotoSource[];
+	reading?: Reading;
+	voice?: VoiceSetup;
+	search?: Partial<StandInSearch>;
+};
 
 declare global {
 	var standInSetup: StandInSetup | undefined;
@@ -20,6 +28,8 @@ edge.initLlama = model.initLlama;
 edge.openBundledModel = async () => model.bundled;
 const { reading } = setup;
 edge.openTextReader = async () => (reading ? async () => reading : null);
+if (setup.search) edge.searchClient = Object.assign(new StandInSearch(), setup.search);
+if (setup.voice) edge.voice = standInVoice(setup.voice);
 edge.picker = {
 	...picker,
 	pick: async (source) => (standIns.denied.includes(source) ? { outcome: "denied" } : picker.pick(source)),

@@ -2,7 +2,14 @@ import "react-native-gesture-handler/jestSetup";
 
 // Only native modules are faked. The screens, the services and the SQL are the app's own.
 jest.mock("expo-sqlite", () => require("./fakes/expo-sqlite"));
+jest.mock("expo-secure-store", () => require("./fakes/expo-secure-store"));
+jest.mock("expo-network", () => require("./fakes/expo-network"));
+jest.mock("expo/fetch", () => require("./fakes/expo-fetch"));
 jest.mock("expo-file-system", () => require("./fakes/expo-file-system"));
+jest.mock("expo-audio", () => require("./fakes/expo-audio"));
+jest.mock("expo-speech-recognition", () => require("./fakes/expo-speech-recognition"));
+jest.mock("expo-sharing", () => require("./fakes/expo-sharing"));
+jest.mock("expo-document-picker", () => require("./fakes/expo-document-picker"));
 jest.mock("expo-image-picker", () => require("./fakes/expo-image-picker"));
 jest.mock("expo-image-manipulator", () => require("./fakes/expo-image-manipulator"));
 jest.mock("react-native-nitro-image", () => require("./fakes/react-native-nitro-image"));

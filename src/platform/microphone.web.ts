@@ -1,0 +1,7 @@
+import type { Microphone } from "@/src/voice/Voice";
+
+/** The preview has no recogniser, so it never asks for the browser's microphone. */
+export const microphone: Microphone = {
+	permission: async () => "denied",
+	open: () => Promise.reject(new Error("The preview does not record")),
+};
