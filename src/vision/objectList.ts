@@ -1,31 +1,34 @@
 import { fold } from "@/src/text/fold";
+import { namesInItem, namesInSentence } from "./objectNames";
 
-const MOST_OBJECTS = 15;
-const LONGEST_NAME = 48;
-const SEPARATOR = /[\n,;、，]|\.(?:\s|$)|\band\b/;
-const LEAD = /^(?:[-*•\s]+|\d+[.)]\s*)*(?:(?:a|an|the|some)\s+)?/i;
+const MOST_OBJECTS = 12;
+/** A model that has begun to name the same objects again has named them all. */
+const MOST_REPEATS = 6;
+const BULLET = /^\s*(?:[-•*]|\d+[.)])\s*/;
 
 /**
- * The distinct objects that a model has named, in a list or in a sentence. While it is still writing, the
- * last name may be half a word, and is left out. `repeats` says how many names came a second time.
+ * The distinct objects in a model's reply. It is asked for a list, but a small model may describe instead.
+ * While it is still writing, its last line or sentence is left out. `enough` says that it can be stopped.
  */
-export function parseObjects(reply: string, complete: boolean): { names: string[]; repeats: number } {
-	const parts = reply
-		.replace(/^\s*\d+[.)]\s/gm, "")
-		.replace(/[*_`]{2,}/g, "")
-		.split(SEPARATOR);
-	if (!complete) parts.pop();
+export function parseObjects(reply: string, complete: boolean): { names: string[]; enough: boolean } {
+	const settled = complete ? reply : reply.replace(/[^\n.]*$/, "");
+	const found = settled
+		.replace(/\*\*|[_`#]/g, "")
+		.split("\n")
+		.flatMap((line) =>
+			BULLET.test(line)
+				? namesInItem(line.replace(BULLET, ""))
+				: line.split(/[.:;](?:\s|$)/).flatMap(namesInSentence),
+		);
 	const names = new Map<string, string>();
-	let repeats = 0;
-	for (const part of parts) {
-		// "Cup: white, on the table" names a cup, and "Objects:" names nothing.
-		const name = /:\s*$/.test(part) ? "" : (part.replace(LEAD, "").split(/:| [-–(]/)[0] ?? "").trim();
-		if (!/\p{L}/u.test(name) || name.length > LONGEST_NAME) continue;
-		const key = fold(name).replace(/(?:e?s|e)$/, "");
-		if (names.has(key)) repeats++;
-		else names.set(key, name.charAt(0).toUpperCase() + name.slice(1));
+	for (const name of found) {
+		const key = ` ${fold(name).replace(/(?:e?s|e)$/, "")}`;
+		// "Bear" after "grizzly bear" is the same bear.
+		const known = [...names.keys()].some((other) => other.endsWith(key));
+		if (!known) names.set(key, name.charAt(0).toUpperCase() + name.slice(1));
 	}
-	return { names: [...names.values()].slice(0, MOST_OBJECTS), repeats };
+	const enough = names.size >= MOST_OBJECTS || found.length - names.size >= MOST_REPEATS;
+	return { names: [...names.values()].slice(0, MOST_OBJECTS), enough };
 }
 
 export const objectsAsText = (names: string[]): string => names.map((name) => `- ${name}`).join("\n");

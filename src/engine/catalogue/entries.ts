@@ -5,8 +5,13 @@ import { smolVlm } from "./smolVlm";
 
 export type Size = { width: number; height: number };
 
-/** What a one-tap photo task asks, and the words that its reply is made to start with. */
-type TaskPrompt = { ask: string; opening: string };
+export type TaskPrompt = {
+	ask: string;
+	/** Words that the reply is made to start with. The user does not see them. */
+	opening: string;
+	/** Words that are put in the model's mouth after its first two sentences, to turn it to the task. */
+	steer?: string;
+};
 
 /** Everything that differs between model families. No logic tests a model's name. */
 export type ModelFamily = {

@@ -11,11 +11,17 @@ export const smolVlm: ModelFamily = {
 	prompts: {
 		system: () => "You are a helpful assistant.",
 		diary: (entry) => `Here is my diary entry:\n${entry}`,
-		withPhotoText: (question, photoText) => `Text in the image:\n${photoText}\n\n${question}`,
+		withPhotoText: (question, photoText) =>
+			`Text in the image:\n${photoText}\n\n${question}${question.includes("?") ? "\nAnswer briefly." : ""}`,
 		searchResults: (results, question) => `${results}\n\nUsing the text above, answer: ${question}`,
 		tasks: {
 			describe: { ask: "Describe this image.", opening: "" },
-			objects: { ask: "List the objects in this image.", opening: "The objects in the image are" },
+			// It names the main subject best in prose, and the rest best in a list.
+			objects: {
+				ask: "List the objects in this image.",
+				opening: "",
+				steer: "\n\nThe main objects in the photo are:\n1.",
+			},
 			"read-by-model": { ask: "What does the text in this image say?", opening: "The text reads:" },
 		},
 	},
