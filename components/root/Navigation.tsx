@@ -1,5 +1,6 @@
 import { router, Stack } from "expo-router";
 import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 import { useServices } from "@/hooks/useServices";
 
 export function Navigation() {
@@ -7,5 +8,9 @@ export function Navigation() {
 	useEffect(() => {
 		if (interrupted) router.push(`/${interrupted.screen}/${interrupted.id}`);
 	}, [interrupted]);
-	return <Stack screenOptions={{ headerShown: false }} />;
+	return (
+		<View role="main" style={StyleSheet.absoluteFill}>
+			<Stack screenOptions={{ headerShown: false }} />
+		</View>
+	);
 }

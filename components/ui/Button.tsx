@@ -30,6 +30,7 @@ export function Button({ kind = "main", icon, small, style, ...rest }: Props) {
 const styles = StyleSheet.create({
 	pill: {
 		minHeight: size.control,
+		maxWidth: "100%",
 		paddingHorizontal: space.xl,
 		paddingVertical: space.sm,
 		borderRadius: radius.pill,

@@ -17,7 +17,7 @@ export function Screen({ children, inTabs, backdrop }: Props) {
 	const { top, bottom } = useSafeAreaInsets();
 	const paddingBottom = inTabs ? 0 : bottom;
 	return (
-		<View role="main" style={styles.page}>
+		<View style={styles.page}>
 			{backdrop}
 			<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.fill}>
 				<View style={[styles.fill, { paddingTop: top, paddingBottom }]}>{children}</View>

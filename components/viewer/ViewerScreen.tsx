@@ -24,7 +24,7 @@ export function ViewerScreen({ id, chatId }: { id: string; chatId?: string }) {
 			{/* The system's swipe back would take drags that are meant for the photo. */}
 			<Stack.Screen options={{ animation: "fade", gestureEnabled: false }} />
 			<StatusBar style="light" />
-			<View role="main" style={styles.page}>
+			<View style={styles.page}>
 				{found.status === "found" && <Viewer photo={found.photo} chatId={chatId} />}
 				{(found.status === "deleted" || found.status === "failed") && (
 					<>
