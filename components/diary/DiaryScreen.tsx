@@ -1,34 +1,23 @@
-import { FlashList } from "@shopify/flash-list";
-import { useSearchableList } from "@/hooks/useSearchableList";
+import { router } from "expo-router";
 import { useServices } from "@/hooks/useServices";
-import { EmptyState } from "../ui/EmptyState";
-import { Heading } from "../ui/Header";
-import { Screen } from "../ui/Screen";
-import { Section } from "../ui/Section";
-import { Text } from "../ui/Text";
+import { newId } from "@/src/newId";
+import { todayLabel } from "@/src/text/dates";
+import { ListScreen } from "../ui/ListScreen";
+import { EntryRow } from "./EntryRow";
 
 export function DiaryScreen() {
-	const { rows, loadMore } = useSearchableList(useServices().storage.entries, "");
 	return (
-		<Screen inTabs>
-			<Heading title="Diary" />
-			{rows?.length === 0 ? (
-				<EmptyState
-					icon="book-outline"
-					title="Your diary is empty"
-					hint="Save a message here from any chat."
-				/>
-			) : (
-				<FlashList
-					data={rows}
-					onEndReached={loadMore}
-					renderItem={({ item }) => (
-						<Section title={item.title}>
-							<Text>{item.start}</Text>
-						</Section>
-					)}
-				/>
-			)}
-		</Screen>
+		<ListScreen
+			heading={{ above: todayLabel(), title: "Diary" }}
+			source={useServices().storage.entries}
+			search={{ label: "Search diary", hint: "Search looks in the titles and text of your entries." }}
+			empty={{
+				icon: "book-outline",
+				title: "Your diary is empty",
+				hint: "What you write stays on this device, and is in no cloud backup. Use Export in Settings to keep a copy; the zip is not encrypted.",
+			}}
+			create={{ label: "New entry", onPress: () => router.navigate(`/entry/${newId()}`) }}
+			row={(entry, { previous }) => <EntryRow entry={entry} startsDay={entry.day !== previous?.day} />}
+		/>
 	);
 }

@@ -1,0 +1,99 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useEntryEditor } from "@/hooks/useEntryEditor";
+import { report } from "@/src/notices";
+import { TITLE_LIMIT } from "@/src/storage/records";
+import { dayLabel } from "@/src/text/dates";
+import { space, typography } from "@/theme";
+import { openViewer } from "../photo/openViewer";
+import { RemovablePhoto } from "../photo/RemovablePhoto";
+import { Choice } from "../ui/Choice";
+import { goBack, Header } from "../ui/Header";
+import { IconButton } from "../ui/IconButton";
+import { Input } from "../ui/Input";
+import { ask } from "../ui/overlays";
+import { Screen } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { EntryToolbar } from "./EntryToolbar";
+import { MOODS } from "./moods";
+import { useUnsavedGuard } from "./useUnsavedGuard";
+
+const SIGNS = { new: "Saves as you write", changed: "Not saved yet", yes: "Saved", failed: "Not saved" };
+
+export function EntryScreen({ id }: { id: string }) {
+	const editor = useEntryEditor(id);
+	const { entry, saved, attaching } = useStore(editor.state);
+	useUnsavedGuard(editor);
+	const askToDelete = () =>
+		ask({
+			title: "Delete this entry?",
+			message: "It will be removed from this device for good.",
+			action: "Delete",
+			danger: true,
+			onConfirm: () => void editor.remove().then(() => goBack("/diary"), report),
+		});
+	return (
+		<Screen>
+			<Header title={entry ? dayLabel(entry.day) : "Diary"} home="/diary">
+				{saved !== "new" && <IconButton label="Delete entry" icon="trash-outline" onPress={askToDelete} />}
+			</Header>
+			{entry && (
+				<>
+					<Text variant="meta" tone={saved === "failed" ? "danger" : "quiet"} centered style={styles.sign}>
+						{SIGNS[saved]}
+					</Text>
+					<ScrollView
+						keyboardShouldPersistTaps="handled"
+						keyboardDismissMode="interactive"
+						contentContainerStyle={styles.page}
+					>
+						<Input
+							label="Title"
+							placeholder="Title"
+							maxLength={TITLE_LIMIT.entry}
+							value={entry.title}
+							onChangeText={(title) => editor.edit({ title })}
+							style={styles.title}
+						/>
+						<Choice
+							label="Mood"
+							kind="secondary"
+							options={MOODS}
+							value={entry.mood}
+							onChange={(mood) => editor.edit({ mood })}
+						/>
+						{(entry.photo || attaching) && (
+							<View style={styles.photo}>
+								<RemovablePhoto
+									label="Photo"
+									photo={attaching ? null : entry.photo}
+									onOpen={openViewer}
+									onRemove={() => void editor.setPhoto(null).catch(report)}
+								/>
+							</View>
+						)}
+						<Input
+							label="Entry"
+							placeholder="What happened today?"
+							multiline
+							scrollEnabled={false}
+							textAlignVertical="top"
+							value={entry.body}
+							onChangeText={(body) => editor.edit({ body })}
+							style={styles.body}
+						/>
+					</ScrollView>
+					<EntryToolbar editor={editor} />
+				</>
+			)}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	sign: { marginTop: -space.md },
+	page: { flexGrow: 1, padding: space.lg, gap: space.lg },
+	title: { minHeight: 44, fontSize: typography.title.fontSize, fontWeight: typography.title.fontWeight },
+	photo: { paddingTop: space.sm },
+	body: { flexGrow: 1, minHeight: 160, lineHeight: 26 },
+});
