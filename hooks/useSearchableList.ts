@@ -4,13 +4,13 @@ import { useDebounce } from "use-debounce";
 import { type StoreApi, useStore } from "zustand";
 import { report } from "@/src/notices";
 
-type Source<T> = { revision: StoreApi<number>; list(query: string, limit: number): Promise<T[]> };
+export type ListSource<T> = { revision: StoreApi<number>; list(query: string, limit: number): Promise<T[]> };
 
 const PAGE = 30;
 const TYPING_PAUSE_MS = 150;
 
 /** The top of a stored list, which grows as it is scrolled and follows changes while it is on screen. */
-export function useSearchableList<T>(source: Source<T>, typed: string) {
+export function useSearchableList<T>(source: ListSource<T>, typed: string) {
 	const [query] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
 	const focused = useIsFocused();
 	const revision = useStore(source.revision, (count) => (focused ? count : -1));

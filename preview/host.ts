@@ -27,6 +27,8 @@ const RESPONSE_HEADERS = {
 	"X-Content-Type-Options": "nosniff",
 	"Content-Security-Policy": [
 		"default-src 'self' data: blob:",
+		// For the user's own search service.
+		"connect-src 'self' data: blob: https: http://127.0.0.1:* http://localhost:*",
 		"script-src 'self' 'wasm-unsafe-eval'",
 		"worker-src 'self' blob:",
 		"style-src 'self' 'unsafe-inline'",

@@ -1,19 +1,32 @@
 import type { Chats } from "./chat/Chats";
+import { EntryEditor } from "./diary/EntryEditor";
 import { report } from "./notices";
-import type { picker as Picker } from "./platform/picker";
 import { flags } from "./storage/flags";
+import type { Storage } from "./storage/openStorage";
+import type { Photos } from "./vision/Photos";
 
-export type Interrupted = { screen: "chat"; id: string };
+type Interrupted = { screen: "chat" | "entry"; id: string };
 
 /** At launch: clears the picker's leftovers, but for a photo that was taken while the app lay killed. */
-export async function recoverPhoto(picker: typeof Picker, chats: Chats): Promise<Interrupted | null> {
+export async function recoverPhoto(parts: {
+	photos: Photos;
+	chats: Chats;
+	storage: Storage;
+}): Promise<Interrupted | null> {
+	const { picker } = parts.photos;
 	try {
-		const id = (await flags.get("picking"))?.split(" ")[1];
+		const [screen, id] = (await flags.get("picking"))?.split(" ") ?? [];
 		const uri = id ? await picker.recover() : null;
 		await Promise.all([picker.clearLeftovers(uri), flags.clear("picking")]);
 		if (!id || !uri) return null;
-		chats.withDraft(id, (draft) => draft.attachFile(uri)).catch(report);
-		return { screen: "chat", id };
+		if (screen === "chat") {
+			parts.chats.withDraft(id, (draft) => draft.attachFile(uri)).catch(report);
+			return { screen, id };
+		}
+		const editor = new EntryEditor(id, parts);
+		await editor.load();
+		await editor.attachFile(uri);
+		return { screen: "entry", id };
 	} catch (failure) {
 		report(failure);
 		return null;

@@ -2,13 +2,19 @@ import { useEffect, useRef } from "react";
 import type { TextInput } from "react-native";
 import { useStore } from "zustand";
 import { useChat } from "@/hooks/useChat";
+import { useServices } from "@/hooks/useServices";
 import { report } from "@/src/notices";
-import { IconButton } from "../ui/IconButton";
+import { appendWords } from "@/src/text/clip";
+import { PickButtons } from "../photo/PickButtons";
+import { DictationButton } from "../voice/DictationButton";
+import { DictationStatus } from "../voice/DictationStatus";
 import { ComposerCard } from "./ComposerCard";
 import { PendingPhoto } from "./PendingPhoto";
+import { SearchToggle } from "./SearchToggle";
 import { SendButton } from "./SendButton";
 
 export function Composer() {
+	const { settings } = useServices();
 	const session = useChat();
 	const { draft } = session;
 	const { text, photo, attaching, invitations } = useStore(draft.state);
@@ -18,29 +24,25 @@ export function Composer() {
 	}, [invitations]);
 
 	const send = () => void session.send().catch(report);
+	const dictate = (words: string) => {
+		draft.type(appendWords(draft.state.getState().text, words), "voice");
+		if (settings.values.getState().autoSendVoice) send();
+	};
 	return (
-		<ComposerCard
-			inputRef={input}
-			text={text}
-			onChange={(typed) => draft.type(typed)}
-			onSubmit={send}
-			above={(photo || attaching) && <PendingPhoto photo={attaching ? null : photo} />}
-		>
-			<IconButton
-				label="Camera"
-				icon="camera-outline"
-				iconSize={24}
-				disabled={attaching}
-				onPress={() => void draft.pick("camera").catch(report)}
-			/>
-			<IconButton
-				label="Gallery"
-				icon="image-outline"
-				iconSize={24}
-				disabled={attaching}
-				onPress={() => void draft.pick("gallery").catch(report)}
-			/>
-			<SendButton hasContent={!attaching && (text.trim() !== "" || photo !== null)} onSend={send} />
-		</ComposerCard>
+		<>
+			<DictationStatus />
+			<ComposerCard
+				inputRef={input}
+				text={text}
+				onChange={(typed) => draft.type(typed)}
+				onSubmit={send}
+				above={(photo || attaching) && <PendingPhoto photo={attaching ? null : photo} />}
+			>
+				<PickButtons disabled={attaching} onPick={(source) => draft.pick(source)} />
+				<DictationButton onTranscript={dictate} />
+				<SearchToggle />
+				<SendButton hasContent={!attaching && (text.trim() !== "" || photo !== null)} onSend={send} />
+			</ComposerCard>
+		</>
 	);
 }

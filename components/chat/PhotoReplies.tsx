@@ -46,7 +46,6 @@ export function ObjectList({ reply }: { reply: StoredMessage }) {
 					small
 					disabled={busy}
 					onPress={() => void askAbout(name).catch(report)}
-					style={styles.object}
 				/>
 			))}
 		</View>
@@ -56,5 +55,4 @@ export function ObjectList({ reply }: { reply: StoredMessage }) {
 const styles = StyleSheet.create({
 	doubted: { textDecorationLine: "underline", textDecorationStyle: "dotted" },
 	objects: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-	object: { maxWidth: "100%" },
 });

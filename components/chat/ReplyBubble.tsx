@@ -11,6 +11,7 @@ import { Text } from "../ui/Text";
 import { ObjectList, ReadText } from "./PhotoReplies";
 import { ReplyFooter } from "./ReplyFooter";
 import { NO_TEXT, PHASES } from "./replyWords";
+import { Sources } from "./Sources";
 import type { BubbleProps } from "./useMessageMenu";
 
 /** The only part of the screen that a token redraws. */
@@ -39,6 +40,7 @@ export function ReplyBubble({ message, last, menu }: BubbleProps) {
 					<Content message={message} live={live} />
 				</Pressable>
 			)}
+			<Sources reply={message} />
 			{!live && <ReplyFooter message={message} last={last} menu={menu} />}
 		</View>
 	);

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useRef } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useServices } from "@/hooks/useServices";
 import { plainText } from "@/src/markdown/plainText";
@@ -9,10 +9,10 @@ import type { ChatSummary } from "@/src/storage/ChatStore";
 import { oneLine } from "@/src/text/clip";
 import { shortDate } from "@/src/text/dates";
 import { excerpt } from "@/src/text/excerpt";
-import { radius, space, themed } from "@/theme";
+import { space } from "@/theme";
 import { IconButton } from "../ui/IconButton";
+import { ListCard } from "../ui/ListCard";
 import { showMenu } from "../ui/overlays";
-import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
 import { askToDelete, askToRename, chatMenu } from "./chatDialogs";
 
@@ -22,7 +22,6 @@ const ACTIONS = [
 ];
 
 export function ChatRow({ chat, query }: { chat: ChatSummary; query: string }) {
-	const styles = useStyles();
 	const { chats } = useServices();
 	const swipeable = useRef<SwipeableMethods>(null);
 	// A swipe with a mouse ends in a click, and a tap on an open row closes it. Neither opens the chat.
@@ -45,7 +44,6 @@ export function ChatRow({ chat, query }: { chat: ChatSummary; query: string }) {
 		<Swipeable
 			ref={swipeable}
 			overshootRight={false}
-			containerStyle={styles.row}
 			onSwipeableOpenStartDrag={setSwiped(true)}
 			onSwipeableClose={setSwiped(false)}
 			onSwipeableWillOpen={haptics.swipe}
@@ -61,41 +59,29 @@ export function ChatRow({ chat, query }: { chat: ChatSummary; query: string }) {
 				</View>
 			)}
 		>
-			<View style={styles.backing}>
-				<Tappable
-					label={`${chat.title}, ${date}, ${before}${match}${after}`}
-					onPress={open}
-					onLongPress={() => swiped.current || showMenu(chat.title, chatMenu(chats, chat))}
-					accessibilityActions={ACTIONS}
-					onAccessibilityAction={({ nativeEvent }) =>
-						nativeEvent.actionName === "delete" ? remove() : askToRename(chats, chat)
-					}
-					style={styles.card}
-				>
-					<View style={styles.top}>
-						<Text variant="strong" numberOfLines={1} style={styles.title}>
-							{chat.title}
-						</Text>
-						<Text variant="meta" tone="quiet">
-							{date}
-						</Text>
-					</View>
-					<Text variant="small" tone="quiet" numberOfLines={1}>
-						{before}
-						<Text variant="smallStrong">{match}</Text>
-						{after}
+			<ListCard
+				label={`${chat.title}, ${date}, ${before}${match}${after}`}
+				title={chat.title}
+				aside={
+					<Text variant="meta" tone="quiet">
+						{date}
 					</Text>
-				</Tappable>
-			</View>
+				}
+				onPress={open}
+				onLongPress={() => swiped.current || showMenu(chat.title, chatMenu(chats, chat))}
+				accessibilityActions={ACTIONS}
+				onAccessibilityAction={({ nativeEvent }) =>
+					nativeEvent.actionName === "delete" ? remove() : askToRename(chats, chat)
+				}
+			>
+				{before}
+				<Text variant="smallStrong">{match}</Text>
+				{after}
+			</ListCard>
 		</Swipeable>
 	);
 }
 
-const useStyles = themed((colors) => ({
-	row: { marginBottom: space.sm },
-	backing: { marginHorizontal: space.lg, borderRadius: radius.card, backgroundColor: colors.page },
-	card: { padding: 18, gap: space.xs, borderRadius: radius.card, backgroundColor: colors.card },
-	top: { flexDirection: "row", alignItems: "center", gap: space.md },
-	title: { flex: 1 },
-	behind: { justifyContent: "center", paddingRight: space.xl },
-}));
+const styles = StyleSheet.create({
+	behind: { justifyContent: "center", paddingRight: space.xl, paddingBottom: space.sm },
+});

@@ -1,8 +1,5 @@
-import { StyleSheet, View } from "react-native";
-import { size, space } from "@/theme";
 import { Icon, type IconName } from "../ui/Icon";
-import { Tappable } from "../ui/Tappable";
-import { Text } from "../ui/Text";
+import { SettingRow } from "./SettingRow";
 
 type Props = {
 	label: string;
@@ -13,23 +10,10 @@ type Props = {
 	onPress(): void;
 };
 
-export function LinkRow({ hint, icon = "chevron-forward", danger, ...press }: Props) {
+export function LinkRow({ icon = "chevron-forward", danger, ...row }: Props) {
 	return (
-		<Tappable {...press} accessibilityHint={hint} style={styles.row}>
-			<View style={styles.words}>
-				<Text variant="strong" tone={danger ? "danger" : "text"}>
-					{press.label}
-				</Text>
-				<Text variant="small" tone="quiet">
-					{hint}
-				</Text>
-			</View>
+		<SettingRow {...row} tone={danger ? "danger" : "text"}>
 			<Icon name={icon} size={20} tone={danger ? "danger" : "quiet"} />
-		</Tappable>
+		</SettingRow>
 	);
 }
-
-const styles = StyleSheet.create({
-	row: { minHeight: size.target, flexDirection: "row", alignItems: "center", gap: space.md },
-	words: { flex: 1 },
-});

@@ -1,25 +1,95 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { useStore } from "zustand";
 import { useModelState } from "@/hooks/useModelState";
 import { useServices } from "@/hooks/useServices";
+import { useSettings } from "@/hooks/useSettings";
+import { deleteAllData } from "@/src/deleteAllData";
+import { notify, report } from "@/src/notices";
+import type { ThemeChoice } from "@/src/settings/Settings";
 import { space } from "@/theme";
 import { describeModel } from "../model/describeModel";
+import { Choice } from "../ui/Choice";
 import { Heading } from "../ui/Header";
+import { ask } from "../ui/overlays";
 import { Screen } from "../ui/Screen";
 import { Section } from "../ui/Section";
+import { BackupSettings } from "./BackupSettings";
 import { LinkRow } from "./LinkRow";
 import { ReplySettings } from "./ReplySettings";
+import { SearchSettings } from "./SearchSettings";
+import { SwitchRow } from "./SwitchRow";
+
+const THEMES: { value: ThemeChoice; label: string }[] = [
+	{ value: "system", label: "System" },
+	{ value: "light", label: "Light" },
+	{ value: "dark", label: "Dark" },
+];
 
 export function SettingsScreen() {
-	const { engine } = useServices();
+	const services = useServices();
+	const { engine, settings } = services;
+	const [{ autoSendVoice }, change] = useSettings();
+	const theme = useStore(settings.theme);
 	const model = `${engine.model.label} · ${describeModel(useModelState())}`;
+	// Each wipe makes the search form anew, so that a key which was typed and not saved goes too.
+	const [wipes, setWipes] = useState(0);
+	const wipe = async () => {
+		await deleteAllData(services);
+		setWipes(wipes + 1);
+		notify("All data deleted");
+	};
+	const askToWipe = () =>
+		ask({
+			title: "Delete all data?",
+			message:
+				"Every chat, entry, photo and setting, and your search key, will be removed from this device for good.",
+			action: "Delete",
+			danger: true,
+			field: { label: "Type DELETE to confirm", accepts: (text) => text.trim() === "DELETE" },
+			onConfirm: () => void wipe().catch(report),
+		});
 	return (
 		<Screen inTabs>
 			<Heading title="Settings" />
 			<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
 				<ReplySettings />
+				<Section title="Voice">
+					<SwitchRow
+						label="Auto-send voice"
+						hint="In a chat, send what you say as soon as you let go."
+						value={autoSendVoice}
+						onChange={(on) => change({ autoSendVoice: on })}
+					/>
+				</Section>
+				<Section title="Theme">
+					<Choice
+						label="Theme"
+						kind="inset"
+						options={THEMES}
+						value={theme}
+						onChange={(next) => void settings.chooseTheme(next).catch(report)}
+					/>
+				</Section>
+				<SearchSettings key={wipes} />
 				<Section title="About">
 					<LinkRow label="Model status" hint={model} onPress={() => router.navigate("/model")} />
+					<LinkRow
+						label="Licences"
+						hint="The models and libraries that Hearth is built on."
+						onPress={() => router.navigate("/licences")}
+					/>
+				</Section>
+				<Section title="Your data">
+					<BackupSettings />
+					<LinkRow
+						label="Delete all data"
+						hint="Everything but the model. This cannot be undone."
+						icon="trash-outline"
+						danger
+						onPress={askToWipe}
+					/>
 				</Section>
 			</ScrollView>
 		</Screen>

@@ -5,7 +5,12 @@ import { launchChromium } from "./browser";
 import type { StandInSetup } from "./standIns";
 
 type Hosted = Omit<Parameters<typeof startHost>[0], "port" | "webRoot">;
-export type VisitOptions = BrowserContextOptions & { path?: string; standIns?: StandInSetup };
+export type VisitOptions = BrowserContextOptions & {
+	path?: string;
+	standIns?: StandInSetup;
+	/** The one other host that the page may call. */
+	searchHost?: string;
+};
 
 /** The preview and a browser for it. With nothing to host, it is the build that has the stand-ins. */
 export async function startPreview(hosted?: Hosted) {
@@ -13,7 +18,7 @@ export async function startPreview(hosted?: Hosted) {
 	const [host, browser] = await Promise.all([startHost({ ...hosted, port: 0, webRoot }), launchChromium()]);
 
 	/** Opens a fresh install at phone size. `faults` gathers page errors, and requests to anywhere but the host. */
-	async function visit({ path = "/", standIns, ...options }: VisitOptions = {}) {
+	async function visit({ path = "/", standIns, searchHost, ...options }: VisitOptions = {}) {
 		const context = await browser.newContext({
 			viewport: { width: 390, height: 844 },
 			permissions: ["clipboard-read", "clipboard-write"],
@@ -23,7 +28,7 @@ export async function startPreview(hosted?: Hosted) {
 		const faults: string[] = [];
 		const check = (address: string) => {
 			const { protocol, host: name } = new URL(address);
-			if (!["blob:", "data:"].includes(protocol) && name !== new URL(host.url).host)
+			if (!["blob:", "data:"].includes(protocol) && ![new URL(host.url).host, searchHost].includes(name))
 				faults.push(`Request to ${address}`);
 		};
 		context.on("request", (request) => check(request.url()));

@@ -72,3 +72,21 @@ export async function attach(page: Page, photo: string | Buffer): Promise<void> 
 export async function setSlider(page: Page, name: string, value: number): Promise<void> {
 	await page.getByRole("slider", { name }).fill(String(value));
 }
+
+/** From any tab, and back to Chats. */
+export async function saveSearchKey(page: Page, address: string): Promise<void> {
+	await openTab(page, "Settings");
+	await page.getByLabel("Search API key").fill("my-key");
+	await field(page, "Address").fill(address);
+	await tap(page, "Save");
+	await see(page, "Key saved");
+	await openTab(page, "Chats");
+}
+
+/** From any tab. It leaves the entry open. */
+export async function writeEntry(page: Page, title: string, body: string): Promise<void> {
+	await openTab(page, "Diary");
+	await tap(page, "New entry");
+	await field(page, "Title").fill(title);
+	await field(page, "Entry").fill(body);
+}

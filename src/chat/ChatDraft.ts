@@ -1,13 +1,14 @@
 import { createStore } from "zustand/vanilla";
 import { report } from "@/src/notices";
 import type { PhotoSource } from "@/src/platform/picker";
-import { flags } from "@/src/storage/flags";
 import type { Attachment, Draft, Message } from "@/src/storage/records";
 import type { Region } from "@/src/vision/photo/preparePhoto";
 import type { ChatParts } from "./parts";
 
 export type DraftState = Draft & {
 	source: Message["source"];
+	/** What the user has chosen for the web search toggle, if anything. */
+	webSearch: boolean | null;
 	/** A photo is being prepared. */
 	attaching: boolean;
 	/** Counts the times that the user has been invited to type. The field takes the focus at each. */
@@ -24,6 +25,7 @@ export class ChatDraft {
 		text: "",
 		photo: null,
 		source: "typed",
+		webSearch: null,
 		attaching: false,
 		invitations: 0,
 		obstacle: null,
@@ -64,10 +66,7 @@ export class ChatDraft {
 	}
 
 	async pick(source: PhotoSource): Promise<void> {
-		const { picker } = this.parts.photos;
-		// Android may kill the app behind the camera. The next launch then brings the photo here.
-		const prepared = Promise.all([this.flush(), flags.set("picking", `chat ${this.chatId}`)]).catch(report);
-		const result = await picker.pick(source).finally(() => prepared.then(() => flags.clear("picking")));
+		const result = await this.parts.photos.pick(source, `chat ${this.chatId}`, this.flush());
 		this.state.setState({ obstacle: result.outcome === "denied" ? source : null });
 		if (result.outcome === "picked") await this.attachFile(result.uri);
 	}

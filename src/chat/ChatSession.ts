@@ -9,6 +9,7 @@ import type { Asked } from "./context/Sizer";
 import { newMessage, TASK_TEXT, titleFrom } from "./messages";
 import type { ChatParts } from "./parts";
 import { writeReply } from "./reply/writeReply";
+import { searchesNext } from "./searchChoice";
 import { Transcript } from "./Transcript";
 
 /**
@@ -83,7 +84,7 @@ export class ChatSession {
 	regenerate(reply: StoredMessage): Promise<void> {
 		return this.parts.replies.run(this.id, async (signal) => {
 			const { question, next } = await this.questionOf(reply);
-			const added = await this.transcript.append([newMessage(this.id, "assistant")], {
+			const added = await this.transcript.append(this.blankReply(question), {
 				title: "",
 				replacing: next,
 			});
@@ -110,19 +111,36 @@ export class ChatSession {
 	}
 
 	private addExchange(question: Message, options: Omit<AppendOptions, "title"> = {}) {
-		const messages = [question, newMessage(this.id, "assistant")];
+		const messages = [question, ...this.blankReply(question)];
 		return this.transcript.append(messages, { ...options, title: titleFrom(question.text) });
+	}
+
+	/** An empty reply, after an empty tool message if the web is to be searched. Only the user's own words are. */
+	private blankReply({ details }: Message): Message[] {
+		const { search, settings } = this.parts;
+		const { messages } = this.transcript.state.getState();
+		const wanted = searchesNext(
+			this.draft.state.getState().webSearch,
+			messages,
+			settings.values.getState().webSearchEnabledDefault,
+		);
+		const searches = wanted && search.hasKey.getState() && !details.task && !details.photoId;
+		// The toggle stays as it is, whether or not this question searches.
+		this.draft.state.setState({ webSearch: wanted });
+		return [...(searches ? [newMessage(this.id, "tool")] : []), newMessage(this.id, "assistant")];
 	}
 
 	private async answer(exchange: StoredMessage[], signal: AbortSignal): Promise<void> {
 		const [question, reply] = [exchange[0], exchange.at(-1)];
 		if (!question || !reply) return;
+		const tool = exchange.find(({ role }) => role === "tool");
 		const save = (message: StoredMessage) => this.transcript.update(message);
 		const { parts, context } = this;
 		await writeReply({
 			parts,
 			context,
 			question,
+			tool: tool && { ...tool },
 			reply: { ...reply, details: { ...reply.details } },
 			signal,
 			save,

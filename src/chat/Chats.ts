@@ -1,8 +1,11 @@
+import { format, parseISO } from "date-fns";
 import { newId } from "@/src/newId";
 import { report } from "@/src/notices";
+import { writeDraft } from "@/src/storage/DraftStore";
+import type { StoredEntry } from "@/src/storage/EntryStore";
 import { ChatSession } from "./ChatSession";
 import { lookAhead } from "./lookAhead";
-import { cleanTitle } from "./messages";
+import { cleanTitle, newMessage, titleFrom } from "./messages";
 import type { ChatParts } from "./parts";
 
 type Open = {
@@ -22,6 +25,17 @@ export class Chats {
 	async blankId(): Promise<string> {
 		await this.flushDrafts();
 		return (await this.parts.storage.drafts.unsentChatId()) ?? newId();
+	}
+
+	/** Starts a chat about a diary entry, as that now stands, and gives its id. Its photo waits in the draft. */
+	async startAbout({ title, body, day, photo }: StoredEntry): Promise<string> {
+		const id = newId();
+		const text = `${title}\n${format(parseISO(day), "EEEE, d MMMM yyyy")}\n\n${body}`.trim();
+		await this.parts.storage.messages.append(id, [newMessage(id, "user", { text, source: "diary" })], {
+			title: titleFrom(title),
+			also: (sql) => writeDraft(sql, id, { text: "", photo }),
+		});
+		return id;
 	}
 
 	session(id: string): ChatSession {

@@ -1,4 +1,5 @@
 import type { ModelEngine } from "@/src/engine/ModelEngine";
+import type { WebSearch } from "@/src/search/WebSearch";
 import type { Settings } from "@/src/settings/Settings";
 import type { Storage } from "@/src/storage/openStorage";
 import type { Photos } from "@/src/vision/Photos";
@@ -11,4 +12,5 @@ export type ChatParts = {
 	settings: Settings;
 	photos: Photos;
 	replies: Replies;
+	search: WebSearch;
 };

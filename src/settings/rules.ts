@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { serviceSchema } from "@/src/search/service";
 
 export const CONTEXT_SIZES = [1024, 2048, 4096, 8192] as const;
 
@@ -24,6 +25,7 @@ export const settingsSchema = z.object({
 	contextTokens: z.literal(CONTEXT_SIZES).catch(4096),
 	autoSendVoice: z.boolean().catch(false),
 	webSearchEnabledDefault: z.boolean().catch(false),
+	searchService: serviceSchema.nullable().catch(null),
 });
 
 export type GenerationSettings = z.infer<typeof settingsSchema>;

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 /** What is kept about the app itself. Nothing that the user wrote goes here. */
-type Flags = {
+export type Flags = {
 	theme: "system" | "light" | "dark";
 	/** Set once the first launch has got past Model status. */
 	launched: "yes";

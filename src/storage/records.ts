@@ -36,7 +36,7 @@ const messageDetailsSchema = z.object({
 	/** On a reply that is the text reader's own output: the indexes of the lines that it doubts. */
 	doubtedLines: z.array(z.int()).optional(),
 	searchNotice: z.string().optional(),
-	/** On a tool message: its snippets were cut to fit the context. */
+	/** On a reply: its search results were cut to fit the context. */
 	shortened: z.boolean().optional(),
 	stats: z
 		.object({

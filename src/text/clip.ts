@@ -23,3 +23,7 @@ export function clipToUnits(text: string, units: number): string {
 }
 
 export const oneLine = (text: string): string => text.replace(/\s+/g, " ").trim();
+
+/** Adds dictated words after whatever is typed. */
+export const appendWords = (text: string, words: string): string =>
+	/\S$/.test(text) ? `${text} ${words}` : text + words;

@@ -15,6 +15,8 @@ export function dayLabel(day: string, now = new Date()): string {
 	return format(date, isSameYear(date, now) ? "EEEE, d MMMM" : "EEEE, d MMMM yyyy");
 }
 
+export const todayLabel = (): string => format(new Date(), "EEEE, d MMMM");
+
 export function greeting(now = new Date()): string {
 	const hour = now.getHours();
 	return hour >= 18 || hour < 4 ? "Good evening" : hour >= 12 ? "Good afternoon" : "Good morning";

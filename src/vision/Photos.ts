@@ -1,8 +1,10 @@
 import type PQueue from "p-queue";
 import type { Size } from "@/src/engine/catalogue/entries";
 import type { PromptImage } from "@/src/engine/ModelEngine";
+import { report } from "@/src/notices";
 import { photoFiles } from "@/src/platform/photoFiles";
-import type { picker } from "@/src/platform/picker";
+import type { PhotoSource, Picker } from "@/src/platform/picker";
+import { type Flags, flags } from "@/src/storage/flags";
 import type { PhotoStore } from "@/src/storage/PhotoStore";
 import type { Attachment, Reading } from "@/src/storage/records";
 import { preparePhoto, type Region, scaledDataUri } from "./photo/preparePhoto";
@@ -11,7 +13,7 @@ import type { TextReader } from "./TextReader";
 
 type Parts = {
 	store: PhotoStore;
-	picker: typeof picker;
+	picker: Picker;
 	reader: TextReader | null;
 	/** Shared with the model, so that the two never run at once. */
 	lane: PQueue;
@@ -34,6 +36,16 @@ export class Photos {
 
 	get picker() {
 		return this.parts.picker;
+	}
+
+	/**
+	 * Opens the camera or the gallery. Android may kill the app behind it, so the screen that asked is noted
+	 * for the next launch, while that screen is `saving` its own work.
+	 */
+	async pick(source: PhotoSource, screen: Flags["picking"], saving: Promise<void>) {
+		// Not awaited first: a browser opens its picker only within the tap.
+		const noted = Promise.all([saving, flags.set("picking", screen)]).catch(report);
+		return this.picker.pick(source).finally(() => noted.then(() => flags.clear("picking")));
 	}
 
 	/** Stores a picked file as a photo. The caller must `release` it once it is no longer pending. */

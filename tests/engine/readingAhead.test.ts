@@ -69,7 +69,7 @@ for (const id of ["tiny-qwen3.5", "smolvlm-256m"] as const) {
 			const turns = [...history, user("What is written here?", image !== null)];
 			await real.engine.forget();
 			const cold = await real.ask(turns, image, { temperature: 1 });
-			const coldPrompt = real.calls.at(-1)?.request.prompt;
+			const coldPrompt: unknown = real.calls.at(-1)?.request.prompt;
 
 			await real.engine.forget();
 			await real.engine.readAhead([system, user("Some other chat"), assistant("Yes.")], null);

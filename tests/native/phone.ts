@@ -8,6 +8,8 @@ import type { Device } from "@/src/platform/device";
 import { type Services, startServices } from "@/src/services";
 import { fakeDisk } from "./fakes/expo-file-system";
 import { fakePicker } from "./fakes/expo-image-picker";
+import { setConnected } from "./fakes/expo-network";
+import { fakeKeychain } from "./fakes/expo-secure-store";
 import { connections, databasePath } from "./fakes/expo-sqlite";
 
 const stateListeners = new Set<(state: AppStateStatus) => void>();
@@ -45,6 +47,12 @@ export const phone = {
 		memoryListeners.clear();
 		phone.useModel(new StandInModel());
 	},
+	/** The keychain is all that an uninstall leaves. */
+	reinstall() {
+		phone.kill();
+		fakeDisk.reset();
+		void AsyncStorage.clear();
+	},
 	useModel(model: StandInModel) {
 		phone.model = model;
 		Object.assign(edge, { initLlama: model.initLlama, openBundledModel: async () => model.bundled });
@@ -54,10 +62,10 @@ export const phone = {
 export async function resetPhone(): Promise<void> {
 	await Promise.all([...started].map((services) => services.close().catch(() => {})));
 	started.clear();
-	phone.kill();
-	fakeDisk.reset();
+	phone.reinstall();
 	fakePicker.reset();
-	await AsyncStorage.clear();
+	fakeKeychain.reset();
+	setConnected(true);
 	const device: Device = {
 		totalMemory: 3.6 * 2 ** 30,
 		is64Bit: true,

@@ -1,5 +1,5 @@
 import { abortable } from "@/src/abortable";
-import { report } from "@/src/notices";
+import { notify, report } from "@/src/notices";
 import { explain, Refusal } from "@/src/refusal";
 import type { StoredMessage } from "@/src/storage/records";
 import type { ChatContext } from "../context/ChatContext";
@@ -10,6 +10,8 @@ export type ReplyJob = {
 	parts: ChatParts;
 	context: ChatContext;
 	question: StoredMessage;
+	/** The message that takes the search results, if the web is to be searched. */
+	tool?: StoredMessage;
 	/** The reply as it stands. Each step writes into it, so that a stop keeps all that there is. */
 	reply: StoredMessage;
 	signal: AbortSignal;
@@ -19,7 +21,7 @@ export type ReplyJob = {
 
 /** Answers a stored question. However that ends, the reply is stored with its status, and this resolves. */
 export async function writeReply(job: ReplyJob): Promise<void> {
-	const { parts, reply, signal } = job;
+	const { parts, tool, reply, signal } = job;
 	parts.replies.show({ messageId: reply.id, text: reply.text });
 	try {
 		await answer(job);
@@ -29,7 +31,8 @@ export async function writeReply(job: ReplyJob): Promise<void> {
 		reply.status = signal.aborted ? "stopped" : "error";
 		if (!signal.aborted) reply.details.error = explain(failure, "The model could not finish this reply.");
 	}
-	await job.save({ ...reply }).catch(report);
+	const saves = [...(tool ? [{ ...tool, status: "done" as const }] : []), { ...reply }].map(job.save);
+	await Promise.all(saves).catch(report);
 }
 
 async function answer(job: ReplyJob): Promise<void> {
@@ -50,5 +53,19 @@ async function answer(job: ReplyJob): Promise<void> {
 		return;
 	}
 	reply.details.task = task === "read" ? "read-by-model" : task;
+	if (job.tool) await searchWeb(job);
 	await streamReply(job, subject);
+}
+
+/** A search that fails leaves its notice on the reply, which is then written without it. */
+async function searchWeb({ parts, question, reply, signal, save }: ReplyJob): Promise<void> {
+	parts.replies.show({ phase: "searching" });
+	try {
+		reply.webResults = await parts.search.search(question.text, signal);
+	} catch (failure) {
+		if (signal.aborted) throw failure;
+		reply.details.searchNotice = explain(failure);
+		notify(reply.details.searchNotice);
+	}
+	await save({ ...reply });
 }

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+import type { StoredMessage } from "@/src/storage/records";
+import { size, space } from "@/theme";
+import { Notice } from "../ui/Notice";
+import { openLink } from "../ui/openLink";
+import { Tappable } from "../ui/Tappable";
+import { Text } from "../ui/Text";
+
+/** What came of a reply's web search: the pages that the model was given, or why there were none. */
+export function Sources({ reply: { webResults, details } }: { reply: StoredMessage }) {
+	if (details.searchNotice)
+		return <Notice icon="globe-outline" tone="warning" text={details.searchNotice} style={styles.notice} />;
+	if (!webResults) return null;
+	return (
+		<View style={styles.list}>
+			<Text variant="section" tone="quiet">
+				{webResults.length > 0 ? "Sources" : "The search found nothing"}
+			</Text>
+			{webResults.map(({ title, url }, index) => (
+				<Tappable
+					key={`${index + 1} ${url}`}
+					role="link"
+					label={title}
+					onPress={() => openLink(url)}
+					style={styles.source}
+				>
+					<Text variant="small" tone="info" numberOfLines={1}>
+						{index + 1}. {title}
+					</Text>
+					<Text variant="meta" tone="quiet" numberOfLines={1}>
+						{url.replace(/^https?:\/\/(www\.)?/i, "")}
+					</Text>
+				</Tappable>
+			))}
+			{details.shortened && (
+				<Text variant="meta" tone="quiet">
+					The results were shortened to fit the context.
+				</Text>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	notice: { alignSelf: "stretch", marginTop: space.sm },
+	list: { alignSelf: "stretch", marginTop: space.md, paddingHorizontal: space.md },
+	source: { minHeight: size.target, justifyContent: "center" },
+});

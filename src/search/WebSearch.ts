@@ -1,0 +1,79 @@
+import { createStore } from "zustand/vanilla";
+import { abortable } from "@/src/abortable";
+import { isOffline } from "@/src/platform/connection";
+import { keyStore } from "@/src/platform/keyStore";
+import type { Settings } from "@/src/settings/Settings";
+import type { SearchResult } from "@/src/storage/records";
+import { SEARCH_LIMIT_MS, type SearchClient, SearchFailure } from "./SearchClient";
+import type { SearchService } from "./service";
+
+const TEST_QUERY = "weather";
+
+/** The user's search account. The key is read from the secure store for each search, and kept nowhere else. */
+export class WebSearch {
+	readonly hasKey = createStore(() => false);
+
+	constructor(
+		private readonly client: SearchClient,
+		private readonly settings: Settings,
+	) {}
+
+	/** At launch. The iOS keychain outlives the app, so a key with no service is a past install's, and goes. */
+	async restore(): Promise<void> {
+		try {
+			if (this.service()) this.hasKey.setState((await keyStore.read()) !== null);
+			else await keyStore.remove();
+		} catch {
+			// A secure store that cannot be read holds no key that can be used.
+		}
+	}
+
+	/** With a null key, the saved one is kept. */
+	async save(service: SearchService, key: string | null): Promise<void> {
+		// The old key goes first, so that a failure half-way cannot pair it with a new address.
+		if (key !== null) await this.forgetKey();
+		await this.settings.change({ searchService: service });
+		if (key !== null) await keyStore.write(key);
+		this.hasKey.setState(true);
+	}
+
+	async forgetKey(): Promise<void> {
+		await keyStore.remove();
+		this.hasKey.setState(false);
+	}
+
+	test(): Promise<SearchResult[]> {
+		return this.search(TEST_QUERY, new AbortController().signal);
+	}
+
+	/** Rejects with a `SearchFailure`, whatever has gone wrong. */
+	async search(question: string, stop: AbortSignal): Promise<SearchResult[]> {
+		const control = new AbortController();
+		const giveUp = () => control.abort();
+		const limit = setTimeout(giveUp, SEARCH_LIMIT_MS);
+		stop.addEventListener("abort", giveUp);
+		if (stop.aborted) giveUp();
+		try {
+			return await abortable(this.call(question, control.signal), control.signal);
+		} catch (failure) {
+			if (failure instanceof SearchFailure) throw failure;
+			throw new SearchFailure(control.signal.aborted ? "Search timed out" : "Search failed");
+		} finally {
+			clearTimeout(limit);
+			stop.removeEventListener("abort", giveUp);
+			// Closes a response whose body was never read.
+			giveUp();
+		}
+	}
+
+	private async call(question: string, signal: AbortSignal): Promise<SearchResult[]> {
+		if (await isOffline()) throw new SearchFailure("Offline");
+		const [service, key] = [this.service(), await keyStore.read()];
+		if (!service || !key || signal.aborted) throw new SearchFailure("Search failed");
+		return this.client.search(question, { ...service, key }, signal);
+	}
+
+	private service(): SearchService | null {
+		return this.settings.values.getState().searchService;
+	}
+}
