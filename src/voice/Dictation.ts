@@ -41,8 +41,10 @@ export class Dictation {
 		this.language = undefined;
 		const unsubscribe = onForegroundChange((foreground) => {
 			this.language = undefined;
-			if (!foreground) this.ended = true;
-			this.wake();
+			if (foreground) this.wake();
+			// A notice may be out of date once the user has been to the phone's settings.
+			else if (this.state.getState().phase === "idle") this.cancel();
+			else this.finish();
 		});
 		return () => {
 			unsubscribe();
