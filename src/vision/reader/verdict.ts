@@ -32,7 +32,9 @@ export function legibleLines(lines: FoundLine[]): FoundLine[] {
 		(line) => line.confidence >= (line.text.length >= 3 ? LEGIBLE : LEGIBLE_SCRAP),
 	);
 	const isConvincing = ({ text, confidence, certainty }: FoundLine) =>
-		text.length >= 3 ? confidence >= 0.8 : confidence >= 0.97 && certainty >= CERTAINLY_TEXT;
+		text.length >= 3
+			? confidence >= 0.8
+			: text.length === 2 && confidence >= 0.97 && certainty >= CERTAINLY_TEXT;
 	return legible.some(isConvincing) ? legible : [];
 }
 
