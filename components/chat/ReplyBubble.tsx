@@ -62,7 +62,11 @@ function Content({ message, live }: { message: StoredMessage; live: LiveReply | 
 		return <ReadText text={message.text} doubted={message.details.doubtedLines} />;
 	if (!live && message.details.task === "objects" && message.text.startsWith("- "))
 		return <ObjectList reply={message} />;
-	return <ReplyMarkdown text={live?.text ?? message.text} streaming={live !== null} />;
+	return (
+		<View testID="reply-words">
+			<ReplyMarkdown text={live?.text ?? message.text} streaming={live !== null} />
+		</View>
+	);
 }
 
 const useStyles = themed((colors) => ({

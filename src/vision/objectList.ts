@@ -12,9 +12,16 @@ const BULLET = /^\s*(?:[-•*]|\d+[.)])\s*/;
  */
 export function parseObjects(reply: string, complete: boolean): { names: string[]; enough: boolean } {
 	const settled = complete ? reply : reply.replace(/[^\n.]*$/, "");
-	const found = settled
+	const lines = settled
 		.replace(/\*\*|[_`#]/g, "")
 		.split("\n")
+		.filter((line) => line.trim());
+	// Whatever follows the list is talk about it.
+	const end = lines.findIndex(
+		(line, index) => /^\S/.test(line) && !BULLET.test(line) && BULLET.test(lines[index - 1] ?? ""),
+	);
+	const found = lines
+		.slice(0, end < 0 ? undefined : end)
 		.flatMap((line) =>
 			BULLET.test(line)
 				? namesInItem(line.replace(BULLET, ""))
@@ -27,7 +34,7 @@ export function parseObjects(reply: string, complete: boolean): { names: string[
 		const known = [...names.keys()].some((other) => other.endsWith(key));
 		if (!known) names.set(key, name.charAt(0).toUpperCase() + name.slice(1));
 	}
-	const enough = names.size >= MOST_OBJECTS || found.length - names.size >= MOST_REPEATS;
+	const enough = end >= 0 || names.size >= MOST_OBJECTS || found.length - names.size >= MOST_REPEATS;
 	return { names: [...names.values()].slice(0, MOST_OBJECTS), enough };
 }
 

@@ -57,7 +57,9 @@ test("C10: a stop anywhere in other scripts and emoji saves well-formed text, as
 	for (let tokens = 1; tokens < [...whole].length; tokens++) {
 		Object.assign(phone.model, { reply: whole, stallsAfter: tokens });
 		const ended = chat.say(`${"a".repeat(39)}👩‍👩‍👧 and more`);
-		await until(() => phone.model.stalled);
+		await until(
+			() => phone.model.busy && phone.model.replies.length === tokens && phone.model.sent === tokens,
+		);
 		await app.replies.stop();
 		await ended;
 		await until(() => !phone.model.busy);
