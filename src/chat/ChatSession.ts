@@ -117,17 +117,24 @@ export class ChatSession {
 
 	/** An empty reply, after an empty tool message if the web is to be searched. Only the user's own words are. */
 	private blankReply({ details }: Message): Message[] {
-		const { search, settings } = this.parts;
-		const { messages } = this.transcript.state.getState();
-		const wanted = searchesNext(
-			this.draft.state.getState().webSearch,
-			messages,
-			settings.values.getState().webSearchEnabledDefault,
-		);
-		const searches = wanted && search.hasKey.getState() && !details.task && !details.photoId;
+		const wanted = this.searchWanted();
 		// The toggle stays as it is, whether or not this question searches.
-		this.draft.state.setState({ webSearch: wanted });
+		if (this.parts.search.hasKey.getState()) this.draft.state.setState({ webSearch: wanted });
+		const searches = wanted && !details.task && !details.photoId;
 		return [...(searches ? [newMessage(this.id, "tool")] : []), newMessage(this.id, "assistant")];
+	}
+
+	private searchWanted(): boolean {
+		const { search, settings } = this.parts;
+		const byDefault = settings.values.getState().webSearchEnabledDefault;
+		return (
+			search.hasKey.getState() &&
+			searchesNext(
+				this.draft.state.getState().webSearch,
+				this.transcript.state.getState().messages,
+				byDefault,
+			)
+		);
 	}
 
 	private async answer(exchange: StoredMessage[], signal: AbortSignal): Promise<void> {
@@ -161,7 +168,7 @@ export class ChatSession {
 
 	private async fits(asked: Asked): Promise<boolean> {
 		try {
-			await this.check(asked);
+			await (asked.photo || this.searchWanted() ? this.check(asked) : this.context.startOn(asked));
 			return true;
 		} catch (failure) {
 			if (!(failure instanceof TooLong)) throw failure;

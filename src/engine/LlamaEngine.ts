@@ -61,28 +61,33 @@ export class LlamaEngine implements ModelEngine {
 		const { format } = this.model;
 		const prompt = renderTurns(format, turns) + format.replyStart(settings.opening);
 		const { signal } = this.replying;
-		// A read that this prompt extends is work that it would have to do anyway.
-		if (this.ahead && !readKey(prompt, image).startsWith(this.ahead.key)) this.stopReadingAhead();
+		this.dropUnless(readKey(prompt, image));
 		return this.parts.lane.add(async () => {
 			if (image && !signal.aborted) await this.wakeVision();
 			return this.ready().write(prompt, image, settings, signal, onToken);
 		});
 	}
 
-	readAhead(turns: Turn[], image: PromptImage | null): Promise<void> {
+	readAhead(
+		turns: Turn[],
+		image: PromptImage | null,
+		next: "question" | "reply" = "question",
+	): Promise<void> {
 		const { format } = this.model;
 		const imageIsNew = image && !turns.some((turn) => turn.showsImage);
-		const text = renderTurns(format, turns) + format.questionStart + (imageIsNew ? MEDIA_MARKER : "");
+		const text =
+			renderTurns(format, turns) +
+			(next === "reply" ? "" : format.questionStart + (imageIsNew ? MEDIA_MARKER : ""));
 		const key = readKey(text, image);
 		if (this.ahead?.key === key) return this.ahead.done;
-		this.stopReadingAhead();
-		const control = new AbortController();
-		const done = this.parts.lane.add(async () => {
+		this.dropUnless(key);
+		const control = this.ahead?.control ?? new AbortController();
+		const done: Promise<void> = this.parts.lane.add(async () => {
 			const state = this.state.getState();
 			// A projector that was freed for memory is not brought back on a guess.
 			const able = state.status === "ready" && (!image || state.vision === "ready");
 			if (able) await this.loaded?.read(text, image, control.signal).catch(() => {});
-			if (this.ahead?.control === control) this.ahead = null;
+			if (this.ahead?.done === done) this.ahead = null;
 		});
 		this.ahead = { key, control, done };
 		return done;
@@ -161,6 +166,11 @@ export class LlamaEngine implements ModelEngine {
 	private setVision(vision: "ready" | "resting"): void {
 		const state = this.state.getState();
 		if (state.status === "ready") this.set({ ...state, vision });
+	}
+
+	/** Stops reading ahead, unless `key` extends what is being read and would have to read it anyway. */
+	private dropUnless(key: string): void {
+		if (this.ahead && !key.startsWith(this.ahead.key)) this.stopReadingAhead();
 	}
 
 	private stopReadingAhead(): void {

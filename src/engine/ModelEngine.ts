@@ -58,10 +58,10 @@ export interface ModelEngine {
 		onToken: (text: string) => void,
 	): Promise<Generation>;
 	/**
-	 * Reads `turns` and the start of a question, which has the image if no turn does, so that a `generate`
-	 * that extends them has little left to read. It replaces any earlier call, and never rejects.
+	 * Reads `turns`, so that a `generate` that extends them has little left to read. If a question comes next,
+	 * its start is read too, with the image if no turn has it. It replaces any earlier call, and never rejects.
 	 */
-	readAhead(turns: Turn[], image: PromptImage | null): Promise<void>;
+	readAhead(turns: Turn[], image: PromptImage | null, next?: "question" | "reply"): Promise<void>;
 	/** Ends running and waiting work. No token is delivered after it, though an image encode runs on. */
 	stop(): void;
 	/** The real size of a piece of prompt, without any image's tokens. */

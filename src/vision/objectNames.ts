@@ -29,7 +29,7 @@ const NOT_A_THING = new RegExp(
 		image photo photograph scene setting background foreground view close-up object item thing element detail
 		colou?r shade hue tone texture pattern design shape style finish appearance look size type kind variety mix
 		area side part edge end top bottom centre center middle surface line feature environment atmosphere space
-		portion layer sense manner feel amount quantity time representation household description list breakdown following simple white black red green blue brown yellow gr[ae]y small large
+		hint tint choice portion layer sense manner feel amount quantity time representation household description list breakdown following simple white black red green blue brown yellow gr[ae]y small large
 		and or possibly likely probably it this they these those here there
 	`)})s?$`,
 	"i",

@@ -127,12 +127,12 @@ test("an open chat is read ahead, without its draft, and not in the background",
 	const app = await startApp();
 	const chat = await openChat(app);
 	await chat.say("One");
-	await until(() => phone.model.reads.at(-1)?.prompt?.includes("One"));
+	await until(() => phone.model.reads.at(-1)?.prompt?.endsWith("time.<|im_end|>\n<|im_start|>user\n"));
 	const ahead = phone.model.reads.at(-1)?.prompt;
 	await chat.say("Two");
 	expect(lastPrompt()).toBe(`${ahead}Two<|im_end|>\n<|im_start|>assistant\n<think>\n\n</think>\n\n`);
 
-	await until(() => phone.model.reads.at(-1)?.prompt?.includes("Two"));
+	await until(() => phone.model.reads.at(-1)?.prompt?.match(/Two.*user\n$/s));
 	const reads = phone.model.reads.length;
 	phone.setState("background");
 	await chat.attach(await drawSign({ text: "A" }));

@@ -40,6 +40,12 @@ export class ChatContext {
 		await planPrompt(this.parts.engine, { ...limits, question, history: [] });
 	}
 
+	/** As `check`, for a question that needs nothing more. The model starts on it while it is being stored. */
+	async startOn(question: Asked): Promise<void> {
+		const plan = await this.plan(question, END_OF_CHAT);
+		void this.parts.engine.readAhead([...plan.lead, ...plan.tail], this.imageOf(plan), "reply");
+	}
+
 	/** The prompt for a question that follows the messages before `seq`. */
 	async plan(
 		question: Asked,
