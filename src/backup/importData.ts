@@ -15,6 +15,9 @@ export type Added = { chats: number; messages: number; entries: number };
 /** Text is stored beside its searchable form, and passes through the database's log. */
 const TEXT_COPIES = 4;
 
+/** Random ids touch every page of an index. In SQLite's usual cache, each part would write them all again. */
+const CACHE_KB = { usual: 2000, importing: 48_000 };
+
 async function count(sql: Sql): Promise<Added> {
 	const counts = await sql.getFirstAsync<Added>(
 		`SELECT (SELECT count(*) FROM conversations) AS chats, (SELECT count(*) FROM messages) AS messages,
@@ -31,7 +34,11 @@ async function requireRoom(bytes: number): Promise<void> {
  * Each photo's file is written before its row, and all rows go in one transaction. So a failure leaves only
  * files with no row, which are removed here or, after a crash, at the next launch.
  */
-async function mergeAll({ photos }: Storage, source: OpenExport, onProgress: Progress): Promise<Added> {
+async function mergeAll(
+	{ database, photos }: Storage,
+	source: OpenExport,
+	onProgress: Progress,
+): Promise<Added> {
 	const written: string[] = [];
 	const each = <K extends Kind>(kind: K, add: (records: Records[K][]) => Promise<void>) =>
 		source.eachPart(kind, (records) => add(records).then(() => onProgress(source.progress())));
@@ -53,6 +60,7 @@ async function mergeAll({ photos }: Storage, source: OpenExport, onProgress: Pro
 	try {
 		// Erasing drops the photos of entries that lost to a newer edit.
 		return await photos.erase(async (sql) => {
+			await sql.execAsync(`PRAGMA cache_size = -${CACHE_KB.importing}`);
 			const before = await count(sql);
 			const merge = new Merge(sql);
 			await each("photos", (records) => addPhotos(merge, records));
@@ -70,6 +78,8 @@ async function mergeAll({ photos }: Storage, source: OpenExport, onProgress: Pro
 	} catch (failure) {
 		await photos.removeStrayFiles(written).catch(() => {});
 		throw failure;
+	} finally {
+		await database.read((sql) => sql.execAsync(`PRAGMA cache_size = -${CACHE_KB.usual}`));
 	}
 }
 
@@ -83,9 +93,9 @@ export function importData(
 		await requireRoom(source.textBytes * TEXT_COPIES);
 		await chats.flushDrafts();
 		await chats.discardAll();
-		const added = await mergeAll(storage, source, onProgress);
-		storage.chats.changed();
-		storage.entries.changed();
-		return added;
+		return mergeAll(storage, source, onProgress).finally(() => {
+			storage.chats.changed();
+			storage.entries.changed();
+		});
 	});
 }
