@@ -1,4 +1,5 @@
 import { clearExports } from "./backup/clearExports";
+import { clearImageCache } from "./platform/imageCache";
 import type { Services } from "./services";
 import { DEFAULT_SETTINGS } from "./settings/rules";
 import { clearRecordings } from "./voice/clearRecordings";
@@ -25,6 +26,7 @@ export async function deleteAllData({
 		photos.picker.clearLeftovers(null),
 		clearRecordings(),
 		clearExports(),
+		clearImageCache(),
 	]);
 	void engine.forget();
 	settings.values.setState(DEFAULT_SETTINGS);

@@ -1,4 +1,5 @@
 import PQueue from "p-queue";
+import { clearExports } from "./backup/clearExports";
 import { Chats } from "./chat/Chats";
 import { ModelKeeper } from "./chat/ModelKeeper";
 import { Replies } from "./chat/reply/Replies";
@@ -27,7 +28,7 @@ export async function startServices() {
 		edge.openTextReader(),
 		flags.get("launched"),
 	]);
-	const storage = await openStorage();
+	const storage = await openStorage(clearExports);
 	const settings = await Settings.open(storage.settings);
 
 	const lane = new PQueue({ concurrency: 1 });
@@ -50,6 +51,7 @@ export async function startServices() {
 			void replies.stop();
 			engine.stop();
 			chats.flushDrafts().catch(report);
+			void storage.messages.saveHeld();
 		}),
 	];
 

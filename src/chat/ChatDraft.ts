@@ -1,3 +1,4 @@
+import PQueue from "p-queue";
 import { createStore } from "zustand/vanilla";
 import { report } from "@/src/notices";
 import type { PhotoSource } from "@/src/platform/picker";
@@ -30,7 +31,11 @@ export class ChatDraft {
 		invitations: 0,
 		obstacle: null,
 	}));
-	private unsaved: ReturnType<typeof setTimeout> | undefined;
+	/** There is text that is not stored yet, or could not be. */
+	unsaved = false;
+	private due: ReturnType<typeof setTimeout> | undefined;
+	/** Each save writes the whole draft, so one of the text must wait until a change of photo is done. */
+	private readonly saves = new PQueue({ concurrency: 1 });
 
 	constructor(
 		private readonly chatId: string,
@@ -44,7 +49,8 @@ export class ChatDraft {
 
 	type(text: string, source: Message["source"] = "typed"): void {
 		this.state.setState({ text, source, obstacle: null });
-		this.unsaved ??= setTimeout(() => this.flush().catch(report), SAVE_WITHIN_MS);
+		this.unsaved = true;
+		this.due ??= setTimeout(() => this.flush().catch(report), SAVE_WITHIN_MS);
 	}
 
 	/** Starts a sentence for the user to finish, in front of anything that is already typed. */
@@ -54,15 +60,21 @@ export class ChatDraft {
 		this.state.setState({ invitations: invitations + 1 });
 	}
 
-	async flush(): Promise<void> {
-		if (!this.unsaved) return;
-		this.cancelSave();
-		await this.parts.storage.drafts.save(this.chatId, this.state.getState());
+	flush(): Promise<void> {
+		return this.saves.add(async () => {
+			if (!this.unsaved) return;
+			this.cancelSave();
+			await this.parts.storage.drafts.save(this.chatId, this.state.getState()).catch((failure) => {
+				this.unsaved = true;
+				throw failure;
+			});
+		});
 	}
 
 	cancelSave(): void {
-		clearTimeout(this.unsaved);
-		this.unsaved = undefined;
+		clearTimeout(this.due);
+		this.due = undefined;
+		this.unsaved = false;
 	}
 
 	async pick(source: PhotoSource): Promise<void> {
@@ -81,14 +93,16 @@ export class ChatDraft {
 
 	async setPhoto(photo: Attachment | null): Promise<void> {
 		const { storage, photos } = this.parts;
-		const replaced = this.state.getState().photo;
-		const draft = { text: this.state.getState().text, photo };
-		await (replaced
-			? storage.drafts.saveAndErase(this.chatId, draft)
-			: storage.drafts.save(this.chatId, draft));
-		// The reader is first in line, ahead of the encode that a pending photo sets off.
-		if (photo) void photos.reading(photo);
-		this.state.setState({ photo, obstacle: null });
+		const replaced = await this.saves.add(async () => {
+			const { text, photo: before } = this.state.getState();
+			await (before
+				? storage.drafts.saveAndErase(this.chatId, { text, photo })
+				: storage.drafts.save(this.chatId, { text, photo }));
+			// The reader is first in line, ahead of the encode that a pending photo sets off.
+			if (photo) void photos.reading(photo);
+			this.state.setState({ photo, obstacle: null });
+			return before;
+		});
 		if (replaced && replaced.id !== photo?.id) {
 			photos.stopReading(replaced.id);
 			await photos.release(replaced.id);

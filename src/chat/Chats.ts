@@ -114,7 +114,8 @@ export class Chats {
 		const answering = this.parts.replies.live.getState()?.chatId;
 		for (const [id, { screens, session }] of this.open) {
 			const { attaching, photo } = session.draft.state.getState();
-			if (screens.size === 0 && id !== answering && !attaching && !photo) this.open.delete(id);
+			const busy = id === answering || attaching || photo || session.draft.unsaved;
+			if (screens.size === 0 && !busy) this.open.delete(id);
 		}
 	}
 }

@@ -1,8 +1,10 @@
 import { createStore } from "zustand/vanilla";
+import { writeTitle } from "@/src/storage/ChatStore";
 import type { AppendOptions } from "@/src/storage/MessageStore";
 import type { Storage } from "@/src/storage/openStorage";
 import type { Message, StoredMessage } from "@/src/storage/records";
 import { END_OF_CHAT } from "./context/ChatContext";
+import { titleFrom } from "./messages";
 
 type TranscriptState = {
 	loaded: boolean;
@@ -14,6 +16,7 @@ type TranscriptState = {
 };
 
 const PAGE = 30;
+const UNTITLED = "Untitled chat";
 
 /** The part of a chat that is on screen, kept in step with storage. */
 export class Transcript {
@@ -58,10 +61,17 @@ export class Transcript {
 	}
 
 	async append(messages: Message[], options: AppendOptions): Promise<StoredMessage[]> {
-		const added = await this.storage.messages.append(this.chatId, messages, options);
+		const retitled = options.replacing && this.isNamedAfter(options.replacing);
+		const added = await this.storage.messages.append(this.chatId, messages, {
+			...options,
+			also: async (sql) => {
+				if (retitled) await writeTitle(sql, this.chatId, options.title);
+				await options.also?.(sql);
+			},
+		});
 		const keptBefore = options.replacing?.seq ?? END_OF_CHAT;
 		this.state.setState((now) => ({
-			title: now.title ?? options.title,
+			title: retitled ? options.title : (now.title ?? options.title),
 			messages: [...now.messages.filter(({ seq }) => seq < keptBefore), ...added],
 		}));
 		return added;
@@ -81,8 +91,12 @@ export class Transcript {
 		const beside =
 			messages[messages.findIndex(({ id }) => id === message.id) + (message.role === "user" ? 1 : -1)];
 		const ids = beside?.role === "tool" ? [message.id, beside.id] : [message.id];
-		await this.storage.messages.remove(ids);
-		this.state.setState((now) => ({ messages: now.messages.filter(({ id }) => !ids.includes(id)) }));
+		const title = this.isNamedAfter(message) ? await this.titleWithout(message) : null;
+		await this.storage.messages.remove(ids, async (sql) => title && writeTitle(sql, this.chatId, title));
+		this.state.setState((now) => ({
+			title: title ?? now.title,
+			messages: now.messages.filter(({ id }) => !ids.includes(id)),
+		}));
 	}
 
 	async rename(title: string): Promise<void> {
@@ -95,5 +109,16 @@ export class Transcript {
 		const [previous, earlier] = await this.storage.messages.before(this.chatId, reply.seq, 2);
 		const [question, next] = previous?.role === "tool" ? [earlier, previous] : [previous, reply];
 		return question?.role === "user" && question.source !== "diary" ? { question, next } : null;
+	}
+
+	/** A title that was taken from a message holds its words, so it goes when that does. */
+	private isNamedAfter({ role, source, text }: Message): boolean {
+		const words = source === "diary" ? (text.split("\n")[0] ?? "") : text;
+		return role === "user" && titleFrom(words) === this.state.getState().title;
+	}
+
+	private async titleWithout({ id }: Message): Promise<string> {
+		const question = await this.storage.messages.firstQuestion(this.chatId, id);
+		return titleFrom(question?.text ?? "") || UNTITLED;
 	}
 }

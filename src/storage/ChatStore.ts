@@ -22,6 +22,16 @@ export function insertChat(sql: Sql, chat: Omit<Conversation, "messageCount">) {
 	return insertRow(sql, "conversations", { ...chat, folded: fold(chat.title) }, "ON CONFLICT DO NOTHING");
 }
 
+/** Adds a millisecond to the chat, so that it keeps its place in the list but is the newer in an import. */
+export function writeTitle(sql: Sql, id: string, title: string) {
+	return sql.runAsync(
+		`UPDATE conversations
+		SET title = ?, folded = ?, updatedAt = strftime('%Y-%m-%dT%H:%M:%fZ', updatedAt, '+0.001 seconds')
+		WHERE id = ?`,
+		[title, fold(title), id],
+	);
+}
+
 export class ChatStore {
 	/** Counts the changes that a list of chats would show. */
 	readonly revision = createStore(() => 0);
@@ -54,16 +64,8 @@ export class ChatStore {
 		);
 	}
 
-	/** Adds a millisecond to the chat, so that it keeps its place in the list but is the newer in an import. */
 	async rename(id: string, title: string): Promise<void> {
-		await this.database.write((sql) =>
-			sql.runAsync(
-				`UPDATE conversations
-				SET title = ?, folded = ?, updatedAt = strftime('%Y-%m-%dT%H:%M:%fZ', updatedAt, '+0.001 seconds')
-				WHERE id = ?`,
-				[title, fold(title), id],
-			),
-		);
+		await this.database.write((sql) => writeTitle(sql, id, title));
 		this.changed();
 	}
 

@@ -1,9 +1,13 @@
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import PQueue from "p-queue";
+import { isCutShort } from "@/src/platform/databaseFile";
 import { causeOf, Refusal } from "@/src/refusal";
 import { migrations } from "./migrations";
 
 export type Sql = Pick<SQLiteDatabase, "runAsync" | "getAllAsync" | "getFirstAsync" | "execAsync">;
+
+const FILE = "hearth.db";
+const DAMAGED = "Your data file is damaged. Hearth has left it as it is.";
 
 /**
  * One connection, used by one caller at a time. expo-sqlite's transactions do not exclude each other,
@@ -14,11 +18,15 @@ export class Database {
 
 	private constructor(private readonly connection: SQLiteDatabase) {}
 
-	/** Rejects, leaving the file as it is, when it is damaged or comes from a newer release. */
-	static async open(): Promise<Database> {
-		const database = new Database(await openDatabaseAsync("hearth.db").catch(refuse));
+	/**
+	 * Rejects, leaving the file as it is, when it is damaged or comes from a newer release. An empty file looks
+	 * like a new one, so `usedBefore` is asked whether there should have been data in it.
+	 */
+	static async open(usedBefore: () => Promise<boolean>): Promise<Database> {
+		if (isCutShort(FILE)) throw new Refusal(DAMAGED);
+		const database = new Database(await openDatabaseAsync(FILE).catch(refuse));
 		try {
-			await database.prepare();
+			await database.prepare(usedBefore);
 			return database;
 		} catch (failure) {
 			await database.close();
@@ -55,9 +63,10 @@ export class Database {
 		return this.queue.add(() => this.connection.closeAsync());
 	}
 
-	private async prepare(): Promise<void> {
+	private async prepare(usedBefore: () => Promise<boolean>): Promise<void> {
 		const found = await this.connection.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
 		const format = found?.user_version ?? 0;
+		if (format === 0 && (await usedBefore())) throw new Refusal(DAMAGED);
 		if (format > migrations.length) {
 			throw new Refusal("Your data was saved by a newer version of Hearth. Update the app to open it.");
 		}
@@ -76,7 +85,7 @@ const KNOWN_FAILURES: [RegExp, string][] = [
 		/disk is full|SQLITE_FULL|ENOSPC|quota|no space left|enough space/i,
 		"Storage is full, so this was not saved. Free some space and try again.",
 	],
-	[/malformed|not a database|corrupt/i, "Your data file is damaged. Hearth has left it as it is."],
+	[/malformed|not a database|corrupt/i, DAMAGED],
 	[
 		/access handle|invalid vfs state/i,
 		"Hearth is open in another tab. Close that one, then reload this one.",

@@ -12,6 +12,8 @@ type Row = Omit<StoredMessage, "webResults" | "details" | "photo"> & {
 	photo: string | null;
 };
 
+type Content = Pick<Message, "id" | "text" | "status" | "details" | "webResults">;
+
 export type TokenCount = Pick<StoredMessage, "id" | "tokenCount" | "countedBy">;
 
 export type AppendOptions = {
@@ -52,6 +54,9 @@ export async function selectMessages(
 }
 
 export class MessageStore {
+	/** Finished replies that could not be stored. They are read from here until they can be. */
+	private readonly held = new Map<string, Content>();
+
 	constructor(
 		private readonly database: Database,
 		private readonly photos: PhotoStore,
@@ -84,6 +89,7 @@ export class MessageStore {
 	/** Adds messages to the end of a chat, in one step with all that `options` asks for. */
 	async append(chatId: string, messages: Message[], options: AppendOptions): Promise<StoredMessage[]> {
 		const { title, replacing, also } = options;
+		if (this.held.size > 0) await this.saveHeld();
 		const now = new Date().toISOString();
 		const change = async (sql: Sql) => {
 			await insertChat(sql, { id: chatId, title, createdAt: now, updatedAt: now });
@@ -104,15 +110,26 @@ export class MessageStore {
 	}
 
 	/** Stores a message's new content. One that has been deleted meanwhile stays deleted. */
-	async update({ id, text, status, details, webResults }: Message): Promise<void> {
-		await this.database.write((sql) =>
-			sql.runAsync(
-				`UPDATE messages SET text = ?, folded = ?, status = ?, details = ?, webResults = ?, countedBy = NULL
-				WHERE id = ?`,
-				[text, fold(text), status, toJson(details), toJson(webResults), id],
-			),
-		);
+	async update({ id, text, status, details, webResults }: Content): Promise<void> {
+		try {
+			await this.database.write((sql) =>
+				sql.runAsync(
+					`UPDATE messages SET text = ?, folded = ?, status = ?, details = ?, webResults = ?, countedBy = NULL
+					WHERE id = ?`,
+					[text, fold(text), status, toJson(details), toJson(webResults), id],
+				),
+			);
+			this.held.delete(id);
+		} catch (failure) {
+			if (status !== "streaming") this.held.set(id, { id, text, status, details, webResults });
+			throw failure;
+		}
 		if (status !== "streaming") this.chats.changed();
+	}
+
+	/** Tries again to store what `update` could not. The user has been told once, so this never rejects. */
+	async saveHeld(): Promise<void> {
+		await Promise.allSettled([...this.held.values()].map((content) => this.update(content)));
 	}
 
 	async saveCounts(counts: TokenCount[]): Promise<void> {
@@ -126,12 +143,13 @@ export class MessageStore {
 		);
 	}
 
-	async remove(ids: string[]): Promise<void> {
-		await this.photos.erase((sql) =>
-			sql.runAsync("DELETE FROM messages WHERE id IN (SELECT value FROM json_each(?))", [
+	async remove(ids: string[], also?: AppendOptions["also"]): Promise<void> {
+		await this.photos.erase(async (sql) => {
+			await sql.runAsync("DELETE FROM messages WHERE id IN (SELECT value FROM json_each(?))", [
 				JSON.stringify(ids),
-			]),
-		);
+			]);
+			await also?.(sql);
+		});
 		this.chats.changed();
 	}
 
@@ -142,7 +160,13 @@ export class MessageStore {
 		);
 	}
 
-	private select(where: string, values: SQLiteBindValue[]): Promise<StoredMessage[]> {
-		return this.database.read((sql) => selectMessages(sql, where, values));
+	async firstQuestion(chatId: string, except: string): Promise<StoredMessage | undefined> {
+		const where = "conversationId = ? AND role = 'user' AND id != ? ORDER BY seq LIMIT 1";
+		return (await this.select(where, [chatId, except]))[0];
+	}
+
+	private async select(where: string, values: SQLiteBindValue[]): Promise<StoredMessage[]> {
+		const messages = await this.database.read((sql) => selectMessages(sql, where, values));
+		return messages.map((message) => ({ ...message, ...this.held.get(message.id) }));
 	}
 }

@@ -23,7 +23,10 @@ export function insertPhoto(sql: Sql, { reading, ...photo }: Attachment) {
  * go when nothing does. So a crash can leave only a file with no row, which the next launch removes.
  */
 export class PhotoStore {
-	constructor(private readonly database: Database) {}
+	constructor(
+		private readonly database: Database,
+		private readonly clearCopies: () => Promise<void>,
+	) {}
 
 	async saveFile({
 		jpeg,
@@ -68,8 +71,11 @@ export class PhotoStore {
 				RETURNING filePath`,
 			),
 		}));
-		await Promise.all(unused.map(({ filePath }) => photoFiles.remove(filePath)));
-		await this.database.scrub();
+		await Promise.all([
+			...unused.map(({ filePath }) => photoFiles.remove(filePath)),
+			this.database.scrub(),
+			this.clearCopies(),
+		]);
 		return result;
 	}
 
