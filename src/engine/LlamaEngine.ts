@@ -41,15 +41,7 @@ export class LlamaEngine implements ModelEngine {
 	load(backend: Backend, contextTokens: number): Promise<void> {
 		this.stopReadingAhead();
 		this.set({ status: "loading", step: "loading", progress: 0 });
-		return this.parts.lane.add(async () => {
-			try {
-				await this.release();
-				this.set(await this.open(backend, contextTokens));
-			} catch (failure) {
-				const errorMessage = explain(failure, "The model could not be loaded. Close other apps, then retry.");
-				this.set({ status: "error", errorMessage, unsupported: failure instanceof UnsupportedDevice });
-			}
-		});
+		return this.parts.lane.add(() => this.reopen(backend, contextTokens));
 	}
 
 	generate(
@@ -63,6 +55,10 @@ export class LlamaEngine implements ModelEngine {
 		const { signal } = this.replying;
 		this.dropUnless(readKey(prompt, image));
 		return this.parts.lane.add(async () => {
+			const state = this.state.getState();
+			if (this.loaded?.gpuFailed && state.status === "ready" && !signal.aborted) {
+				await this.reopen(state.backend, state.contextTokens);
+			}
 			if (image && !signal.aborted) await this.wakeVision();
 			return this.ready().write(prompt, image, settings, signal, onToken);
 		});
@@ -117,6 +113,16 @@ export class LlamaEngine implements ModelEngine {
 		this.stopReadingAhead();
 		this.counter.forget();
 		await this.parts.lane.add(async () => this.loaded?.clear().catch(() => {}));
+	}
+
+	private async reopen(backend: Backend, contextTokens: number): Promise<void> {
+		try {
+			await this.release();
+			this.set(await this.open(backend, contextTokens));
+		} catch (failure) {
+			const errorMessage = explain(failure, "The model could not be loaded. Close other apps, then retry.");
+			this.set({ status: "error", errorMessage, unsupported: failure instanceof UnsupportedDevice });
+		}
 	}
 
 	private async open(wanted: Backend, contextTokens: number): Promise<ModelState> {

@@ -34,6 +34,8 @@ const READ_ONLY = {
 
 /** One llama.rn context and what its cache holds. The caller runs one job on it at a time. */
 export class LoadedModel {
+	/** Metal refuses all work after one failure, such as work that reached it in the background. */
+	gpuFailed = false;
 	private held: { text: string; imageKey: string | null } = { text: "", imageKey: null };
 
 	private constructor(
@@ -159,8 +161,10 @@ export class LoadedModel {
 			);
 			if (result.context_full) throw new Refusal("This does not fit in the model's context.");
 			// A failed decode resolves, with no reason to have ended.
-			if (!(result.stopped_eos || result.stopped_limit || result.interrupted))
+			if (!(result.stopped_eos || result.stopped_limit || result.interrupted)) {
+				this.gpuFailed = this.backend === "gpu";
 				throw new Error("Decoding failed");
+			}
 			// A stop before the first token got an unknown way into the text, but never splits an image.
 			const text =
 				result.interrupted && !result.text

@@ -38,6 +38,17 @@ test("a load that fails on the GPU is tried once on the CPU", async () => {
 	expect(backendsTried()).toEqual(["gpu", "CPU"]);
 });
 
+test("a GPU that has failed once is opened afresh for the next reply, and only for that one", async () => {
+	const chat = await openChat(await startApp());
+	phone.model.failsAfter = 2;
+	await chat.say("One");
+	phone.model.failsAfter = Number.POSITIVE_INFINITY;
+	await chat.say("Two");
+	await chat.say("Three");
+	expect(backendsTried()).toEqual(["gpu", "gpu"]);
+	expect(phone.model.replies).toHaveLength(3);
+});
+
 test("C7: after dying on the GPU there is one CPU attempt, then an error with Retry and a way to Diary and Settings", async () => {
 	expect(await dieWhileLoading()).toEqual(["gpu"]);
 	expect(await dieWhileLoading()).toEqual(["CPU"]);
