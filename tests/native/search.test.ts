@@ -161,6 +161,7 @@ test("S2: a long question with quotes, & and emoji is shortened and escaped, in 
 	const query = new URL(get?.url ?? "", url).searchParams.get("q") ?? "";
 	expect([question.startsWith(query), query.length <= 400, query.length > 390]).toEqual([true, true, true]);
 	expect([get?.method, get?.headers.authorization, get?.body]).toEqual(["GET", "Bearer se$&cret", ""]);
+	expect([get?.headers["cache-control"], post?.headers["cache-control"]]).toEqual(["no-store", "no-store"]);
 	expect([post?.url, post?.headers["x-key"], JSON.parse(post?.body ?? "")]).toEqual([
 		"/post",
 		"se$&cret",

@@ -111,12 +111,12 @@ describe("the iOS project", () => {
 		);
 	});
 
-	it("registers the backup exclusion", async () => {
+	it("registers the backup exclusion, the empty HTTP cache and the time to save", async () => {
 		const { modules } = JSON.parse(
 			await expoCli("autolinking", ["resolve", "--json", "-p", "apple"], projectRoot),
 		);
 		const ours = modules.find((module: { packageName: string }) => module.packageName === "hearth-device");
-		assert.deepEqual(ours.appDelegateSubscribers, ["BackupExclusion"]);
+		assert.deepEqual(ours.appDelegateSubscribers, ["BackupExclusion", "NoHttpCache", "TimeToSave"]);
 	});
 });
 
