@@ -1,4 +1,5 @@
 import NativeSlider from "@react-native-community/slider";
+import { View } from "react-native";
 import { size, usePalette } from "@/theme";
 
 export type SliderProps = {
@@ -17,27 +18,34 @@ export type SliderProps = {
 
 export function Slider({ label, valueText, value, min, max, step, onSlide, onChange }: SliderProps) {
 	const colors = usePalette();
+	// The native slider drops accessibility actions, and iOS makes only "adjustable" swipeable, not "slider".
 	return (
-		<NativeSlider
+		<View
+			accessible
+			accessibilityRole="adjustable"
 			aria-label={label}
-			accessibilityValue={{ text: valueText }}
+			aria-valuetext={valueText}
 			accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
 			onAccessibilityAction={({ nativeEvent }) =>
 				onChange(
 					Math.min(max, Math.max(min, value + (nativeEvent.actionName === "increment" ? step : -step))),
 				)
 			}
-			value={value}
-			minimumValue={min}
-			maximumValue={max}
-			step={step}
-			tapToSeek
-			onValueChange={onSlide}
-			onSlidingComplete={onChange}
-			minimumTrackTintColor={colors.ink}
-			maximumTrackTintColor={colors.border}
-			thumbTintColor={colors.ink}
-			style={{ height: size.target }}
-		/>
+		>
+			<NativeSlider
+				importantForAccessibility="no-hide-descendants"
+				value={value}
+				minimumValue={min}
+				maximumValue={max}
+				step={step}
+				tapToSeek
+				onValueChange={onSlide}
+				onSlidingComplete={onChange}
+				minimumTrackTintColor={colors.ink}
+				maximumTrackTintColor={colors.border}
+				thumbTintColor={colors.ink}
+				style={{ height: size.target }}
+			/>
+		</View>
 	);
 }

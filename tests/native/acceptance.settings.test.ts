@@ -1,3 +1,4 @@
+import NativeSlider from "@react-native-community/slider";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { edge } from "@/src/edge";
 import { STAND_IN_REPLY } from "@/src/engine/standIn";
@@ -20,7 +21,7 @@ import {
 } from "./screens";
 
 const slide = (label: string, value: number) =>
-	act(async () => fireEvent(screen.getByLabelText(label), "slidingComplete", value));
+	act(async () => fireEvent(screen.getByLabelText(label).findByType(NativeSlider), "slidingComplete", value));
 
 async function saveKey(answer: StandInSearch["answer"]): Promise<StandInSearch> {
 	const client = Object.assign(new StandInSearch(), { answer });
