@@ -1,8 +1,10 @@
 import { useRef, useState } from "react";
-import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import { type NativeScrollEvent, type NativeSyntheticEvent, Platform } from "react-native";
+import { useDebouncedCallback } from "use-debounce";
 
 /** Within this of the end, the user counts as being there. */
 const NEAR = 48;
+const SETTLE_MS = 50;
 
 /**
  * Keeps a list at its end as it grows, but only while the user is there. Growth alone never counts as
@@ -15,8 +17,14 @@ export function useFollowEnd(scrollToEnd: () => void, startAtEnd: boolean) {
 		scroll.current.following = following;
 		setAway(!following);
 	};
-	const keepUp = () => {
+	const catchUp = () => {
 		if (scroll.current.following && !scroll.current.dragging) scrollToEnd();
+	};
+	const catchUpOnceSettled = useDebouncedCallback(catchUp, SETTLE_MS);
+	const keepUp = () => {
+		catchUp();
+		// Android runs a scroll before the layout of the same frame, so it can stop at the old end.
+		if (Platform.OS === "android") catchUpOnceSettled();
 	};
 	const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
 		const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;

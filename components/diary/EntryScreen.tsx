@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useEntryEditor } from "@/hooks/useEntryEditor";
 import { report } from "@/src/notices";
@@ -8,6 +8,7 @@ import { space, typography } from "@/theme";
 import { openViewer } from "../photo/openViewer";
 import { RemovablePhoto } from "../photo/RemovablePhoto";
 import { Choice } from "../ui/Choice";
+import { FormScroll } from "../ui/FormScroll";
 import { goBack, Header } from "../ui/Header";
 import { IconButton } from "../ui/IconButton";
 import { Input } from "../ui/Input";
@@ -42,11 +43,7 @@ export function EntryScreen({ id }: { id: string }) {
 					<Text variant="meta" tone={saved === "failed" ? "danger" : "quiet"} centered style={styles.sign}>
 						{SIGNS[saved]}
 					</Text>
-					<ScrollView
-						keyboardShouldPersistTaps="handled"
-						keyboardDismissMode="interactive"
-						contentContainerStyle={styles.page}
-					>
+					<FormScroll keyboardDismissMode="interactive" contentContainerStyle={styles.page}>
 						<Input
 							label="Title"
 							placeholder="Title"
@@ -82,7 +79,7 @@ export function EntryScreen({ id }: { id: string }) {
 							onChangeText={(body) => editor.edit({ body })}
 							style={styles.body}
 						/>
-					</ScrollView>
+					</FormScroll>
 					<EntryToolbar editor={editor} />
 				</>
 			)}

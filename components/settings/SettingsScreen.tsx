@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { useModelState } from "@/hooks/useModelState";
 import { useServices } from "@/hooks/useServices";
@@ -11,6 +11,7 @@ import type { ThemeChoice } from "@/src/settings/Settings";
 import { space } from "@/theme";
 import { describeModel } from "../model/describeModel";
 import { Choice } from "../ui/Choice";
+import { FormScroll } from "../ui/FormScroll";
 import { Heading } from "../ui/Header";
 import { ask } from "../ui/overlays";
 import { Screen } from "../ui/Screen";
@@ -53,7 +54,7 @@ export function SettingsScreen() {
 	return (
 		<Screen inTabs>
 			<Heading title="Settings" />
-			<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+			<FormScroll contentContainerStyle={styles.page}>
 				<ReplySettings />
 				<Section title="Voice">
 					<SwitchRow
@@ -91,7 +92,7 @@ export function SettingsScreen() {
 						onPress={askToWipe}
 					/>
 				</Section>
-			</ScrollView>
+			</FormScroll>
 		</Screen>
 	);
 }
