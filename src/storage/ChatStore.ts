@@ -70,7 +70,11 @@ export class ChatStore {
 	}
 
 	async remove(id: string): Promise<void> {
-		await this.photos.erase((sql) => sql.runAsync("DELETE FROM conversations WHERE id = ?", [id]));
+		await this.photos.erase(async (sql) => {
+			await sql.runAsync("DELETE FROM conversations WHERE id = ?", [id]);
+			// A chat that was never sent has a draft and no row.
+			await sql.runAsync("DELETE FROM drafts WHERE conversationId = ?", [id]);
+		});
 		this.changed();
 	}
 }

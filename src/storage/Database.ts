@@ -7,6 +7,7 @@ import { migrations } from "./migrations";
 export type Sql = Pick<SQLiteDatabase, "runAsync" | "getAllAsync" | "getFirstAsync" | "execAsync">;
 
 const FILE = "hearth.db";
+const REWRITE_UP_TO_BYTES = 8_000_000;
 const DAMAGED = "Your data file is damaged. Hearth has left it as it is.";
 
 /**
@@ -57,6 +58,22 @@ export class Database {
 	/** Empties the write-ahead log, which holds deleted text until then. */
 	scrub(): Promise<void> {
 		return this.read((sql) => sql.execAsync("PRAGMA wal_checkpoint(TRUNCATE)"));
+	}
+
+	/**
+	 * `secure_delete` zeroes a row, but not the copies that SQLite left when it moved the row between pages.
+	 * Only writing the file anew removes those, and that takes time and memory in step with its size.
+	 */
+	rewriteIfSmall(): Promise<void> {
+		return this.read(async (sql) => {
+			const used = await sql.getFirstAsync<{ bytes: number }>(
+				`SELECT (page_count - freelist_count) * page_size AS bytes
+				FROM pragma_page_count, pragma_freelist_count, pragma_page_size`,
+			);
+			if (!used || used.bytes > REWRITE_UP_TO_BYTES) return;
+			// It needs room, and a delete must work on a full disk.
+			await sql.execAsync("PRAGMA temp_store = MEMORY; VACUUM").catch(() => {});
+		});
 	}
 
 	close(): Promise<void> {

@@ -8,7 +8,7 @@ import { upsertRow } from "./rows";
 export type StoredEntry = DiaryEntry & { photo: Attachment | null };
 export type EntrySummary = Pick<DiaryEntry, "id" | "title" | "mood" | "day"> & { start: string };
 
-export function writeEntry(sql: Sql, entry: DiaryEntry) {
+function writeEntry(sql: Sql, entry: DiaryEntry) {
 	return upsertRow(sql, "entries", "id", { ...entry, folded: fold(`${entry.title} ${entry.body}`) });
 }
 

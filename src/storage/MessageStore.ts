@@ -24,7 +24,7 @@ export type AppendOptions = {
 	also?(sql: Sql): Promise<unknown>;
 };
 
-export function insertMessage(sql: Sql, { webResults, details, ...message }: Message) {
+function insertMessage(sql: Sql, { webResults, details, ...message }: Message) {
 	const row = {
 		...message,
 		folded: fold(message.text),

@@ -73,6 +73,7 @@ export class PhotoStore {
 		}));
 		await Promise.all([
 			...unused.map(({ filePath }) => photoFiles.remove(filePath)),
+			this.database.rewriteIfSmall(),
 			this.database.scrub(),
 			this.clearCopies(),
 		]);
