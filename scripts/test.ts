@@ -14,7 +14,7 @@ const PLANS: Plan[] = [
 	{ name: "tsc", run: checkStage("tsc", "--noEmit") },
 	{ name: "knip", run: checkStage("knip") },
 	{ name: "jest", run: jestStage, needs: [prepareSqlite] },
-	{ name: "tooling", run: nodeStage("tests/tooling", 2), needs: [buildAddon] },
+	{ name: "tooling", run: nodeStage("tests/tooling", 2), needs: [buildAddon, prepareSqlite] },
 	{ name: "engine", run: nodeStage("tests/engine", 1), needs: [buildAddon], alone: true },
 	{ name: "e2e", run: nodeStage("e2e", 1), needs: [buildAddon, requireChromium], alone: true },
 ];

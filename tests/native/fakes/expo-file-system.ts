@@ -3,7 +3,8 @@ import { tmpdir } from "node:os";
 import { basename, dirname, extname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 
-const root = fs.mkdtempSync(join(tmpdir(), "hearth test "));
+/** A test that spans several processes names the folder that they share. */
+const root = process.env.HEARTH_TEST_DISK ?? fs.mkdtempSync(join(tmpdir(), "hearth test "));
 let installs = 0;
 let sandbox = join(root, "0");
 let diskFull = false;

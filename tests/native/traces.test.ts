@@ -1,0 +1,189 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Image } from "expo-image";
+import fc from "fast-check";
+import { unzipSync } from "fflate";
+import { deleteAllData } from "@/src/deleteAllData";
+import { EntryEditor } from "@/src/diary/EntryEditor";
+import { blankEntry } from "@/src/diary/entries";
+import { edge } from "@/src/edge";
+import { DEFAULT_HEADER } from "@/src/search/service";
+import type { Services } from "@/src/services";
+import { fold } from "@/src/text/fold";
+import { drawSign } from "../support/drawImage";
+import { exportFrom } from "./backupKit";
+import { File, fakeDisk, Paths } from "./fakes/expo-file-system";
+import { fakePicker } from "./fakes/expo-image-picker";
+import { fakeKeychain } from "./fakes/expo-secure-store";
+import { openChat, phone, startApp } from "./phone";
+
+const IN_PHOTO = "Quäkerstraße";
+/** The start of every JPEG. */
+const JPEG = Buffer.from("ffd8ff", "hex");
+
+/** All that the app owns, by name, with zips unpacked. */
+async function everything(): Promise<[string, Buffer][]> {
+	const root = Paths.document.parentDirectory.path;
+	const files = readdirSync(root, { recursive: true, withFileTypes: true })
+		.filter((entry) => entry.isFile())
+		.flatMap(({ name, parentPath }) => {
+			const bytes = readFileSync(join(parentPath, name));
+			const inside = name.endsWith(".zip") ? Object.values(unzipSync(new Uint8Array(bytes))) : [];
+			return [bytes, ...inside].map((content): [string, Buffer] => [name, Buffer.from(content)]);
+		});
+	const flags = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+	return [
+		...files,
+		["AsyncStorage", Buffer.from(JSON.stringify(flags))],
+		["keychain", Buffer.from(JSON.stringify([...fakeKeychain.items]))],
+	];
+}
+
+/** Those of `words` that can be found, in any case, with or without accents, in UTF-8 or UTF-16. */
+async function found(words: string[]): Promise<string[]> {
+	const all = (await everything()).map(([name, bytes]) => fold(`${name} ${bytes}`.replaceAll("\0", "")));
+	return words.filter((word) => all.some((text) => text.includes(fold(word))));
+}
+
+const pictures = async () =>
+	(await everything()).filter(([, bytes]) => bytes.subarray(0, 3).equals(JPEG)).map(([name]) => name);
+
+/** Exports, shows that the scan finds the words, deletes, and finds none while the app is still running. */
+async function expectErased(app: Services, words: string[], remove: () => Promise<unknown>) {
+	await exportFrom(app);
+	expect(await found(words)).toEqual(words);
+	await remove();
+	expect(await found(words)).toEqual([]);
+	expect(await pictures()).toEqual([]);
+	expect(fakeDisk.filesIn("cache")).toEqual([]);
+}
+
+async function chatWithPendingPhoto() {
+	const app = await startApp();
+	const chat = await openChat(app);
+	await chat.attach(await drawSign({ text: "STOP" }));
+	const { photo } = chat.session.draft.state.getState();
+	if (photo) await app.photos.reading(photo);
+	expect((await pictures()).length).toBeGreaterThan(1);
+	return { app, ...chat };
+}
+
+beforeEach(() => {
+	edge.openTextReader = async () => async () => ({
+		outcome: "read",
+		text: IN_PHOTO,
+		doubtedLines: [],
+		lines: [],
+	});
+	phone.model.reply = "It is a Wömbat.";
+});
+
+test("T4: a deleted entry leaves no trace of its words, its earlier words or its photo", async () => {
+	const app = await startApp();
+	const editor = new EntryEditor("entry", app);
+	await editor.load();
+	editor.edit({ title: "Zanzíbar", body: "Marmalade" });
+	await editor.save();
+	editor.edit({ body: `${"A long day. ".repeat(1000)}XYLOPHONE` });
+	fakePicker.next = { bytes: await drawSign({ text: "STOP" }) };
+	await editor.pick("gallery");
+	const photo = editor.state.getState().entry?.photo;
+	if (photo) await app.photos.reading(photo);
+	await expectErased(app, ["Zanzíbar", "Marmalade", "Xylophone", IN_PHOTO], () => editor.remove());
+});
+
+test("T4: entries that were edited and deleted among many others leave no trace", async () => {
+	const { storage } = await startApp();
+	// With this seed SQLite moves a row between pages and leaves a copy, which `secure_delete` misses.
+	const steps = fc.sample(fc.noBias(fc.tuple(fc.nat(299), fc.nat(60))), { numRuns: 1500, seed: 2 });
+	for (const [id, length] of steps)
+		await storage.entries.save({ ...blankEntry(`${id}`), body: `Secret${id}x `.repeat(length + 1) });
+	const ids = [...new Set(steps.map(([id]) => id))].filter((id) => id % 3);
+	const words = ids.map((id) => `Secret${id}x`);
+	expect(await found(words)).toEqual(words);
+	for (const id of ids) await storage.entries.remove(`${id}`);
+	expect(await found(words)).toEqual([]);
+});
+
+test("a deleted message leaves no trace, not even in the title that was taken from it", async () => {
+	const { app, session, say, messages } = await chatWithPendingPhoto();
+	await say("Zanzíbar in May?");
+	await say("And in June?");
+	await expectErased(app, ["Zanzíbar", IN_PHOTO], async () => {
+		for (const first of messages().slice(0, 1)) await session.removeMessage(first);
+	});
+	expect(session.transcript.state.getState().title).toBe("And in June?");
+	expect(phone.rows("SELECT title FROM conversations")).toEqual([{ title: "And in June?" }]);
+});
+
+test("a title that the user chose outlives the first message", async () => {
+	const app = await startApp();
+	const { session, say, messages } = await openChat(app);
+	await say("Zanzíbar in May?");
+	await app.chats.rename("chat", "Holiday");
+	for (const first of messages().slice(0, 1)) await session.removeMessage(first);
+	expect(phone.rows("SELECT title FROM conversations")).toEqual([{ title: "Holiday" }]);
+});
+
+test("edit and resend leaves no trace of the old question, its title or what followed", async () => {
+	const app = await startApp();
+	const { session, say, messages } = await openChat(app);
+	await say("Zanzíbar in May?");
+	await say("Or Marrakesh?");
+	phone.model.reply = "Yes.";
+	await expectErased(app, ["Zanzíbar", "Marrakesh", "Wömbat"], async () => {
+		for (const first of messages().slice(0, 1)) await session.edit(first, "Oslo in May?", () => {});
+	});
+	expect(phone.rows("SELECT title FROM conversations")).toEqual([{ title: "Oslo in May?" }]);
+});
+
+test("a deleted chat leaves no trace of its title, messages, draft, photos or their text", async () => {
+	const { app, session, say, attach } = await chatWithPendingPhoto();
+	await say("Zanzíbar in May?");
+	await app.chats.rename("chat", "Hönêymoon");
+	session.draft.type("Marmalade");
+	await attach(await drawSign({ text: "GO" }));
+	await expectErased(app, ["Zanzíbar", "Wömbat", "Hönêymoon", "Marmalade", IN_PHOTO], () =>
+		app.chats.remove("chat"),
+	);
+});
+
+test("a removed pending photo leaves no trace of itself, its original or its text", async () => {
+	const { app, session } = await chatWithPendingPhoto();
+	await expectErased(app, [IN_PHOTO], () => session.draft.setPhoto(null));
+});
+
+function leaveInCache(): void {
+	for (const folder of ["recordings", "ImagePicker", "ImageManipulator", "DocumentPicker"]) {
+		const file = new File(Paths.cache, folder, "left");
+		file.create({ intermediates: true });
+		file.write("Leftover");
+	}
+}
+
+test("Delete all data leaves no trace anywhere, and empties the cache of decoded photos", async () => {
+	const cleared = jest.spyOn(Image, "clearMemoryCache").mockResolvedValue(true);
+	const { app, session, say } = await chatWithPendingPhoto();
+	await say("Zanzíbar in May?");
+	session.draft.type("Marmalade");
+	await session.draft.flush();
+	await app.storage.entries.save({ ...blankEntry(), body: "Xylophone" });
+	const service = { address: "https://lighthouse.example/?q={query}", header: DEFAULT_HEADER, body: "" };
+	await app.search.save(service, "Skeleton-key");
+	const words = ["Zanzíbar", "Wömbat", "Marmalade", "Xylophone", "Skeleton-key", "lighthouse", IN_PHOTO];
+	await expectErased(app, words, async () => {
+		leaveInCache();
+		await deleteAllData(app);
+	});
+	expect(cleared).toHaveBeenCalledTimes(1);
+});
+
+test("a launch clears the exports and copies that a killed app left", async () => {
+	await exportFrom(await startApp());
+	leaveInCache();
+	expect(fakeDisk.filesIn("cache")).toHaveLength(5);
+	phone.kill();
+	await startApp();
+	expect(fakeDisk.filesIn("cache")).toEqual([]);
+});

@@ -1,0 +1,112 @@
+import assert from "node:assert/strict";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { createInterface } from "node:readline";
+import { after, before, test } from "node:test";
+import { build } from "esbuild";
+import fc from "fast-check";
+import { PROJECT_ROOT } from "@/scripts/lib/command";
+import { drawSign } from "../support/drawImage";
+import { inspect, Ledger, type Orders, type Report, type Work } from "./killLedger";
+
+const WORK: Work[] = ["stream", "autosave", "attach", "delete", "import"];
+const FAKED = ["file-system", "image-picker", "document-picker", "sharing", "secure-store", "network"];
+const THIN =
+	/^(expo-(sqlite|crypto|keep-awake|image-manipulator)|expo\/fetch|react-native(-nitro-image)?|@react-native-async-storage\/.*|.*\/edge)$/;
+
+const folder = mkdtempSync(path.join(tmpdir(), "hearth-kill-"));
+const [bundle, jpeg] = [path.join(folder, "app.cjs"), path.join(folder, "photo.jpg")];
+
+before(async () => {
+	writeFileSync(jpeg, await drawSign({ text: "STOP", width: 320, height: 240 }));
+	const thin = { path: path.join(PROJECT_ROOT, "tests/tooling/killNative.ts") };
+	await build({
+		absWorkingDir: PROJECT_ROOT,
+		entryPoints: ["tests/tooling/killChild.ts"],
+		outfile: bundle,
+		bundle: true,
+		platform: "node",
+		mainFields: ["module", "main"],
+		minifyWhitespace: true,
+		external: ["better-sqlite3"],
+		banner: { js: "const afterAll = () => {};" },
+		alias: Object.fromEntries(FAKED.map((name) => [`expo-${name}`, `./tests/native/fakes/expo-${name}.ts`])),
+		plugins: [
+			{
+				name: "thin",
+				setup: (app) =>
+					app.onResolve({ filter: THIN }, ({ path: name }) => (name.includes("fakes") ? null : thin)),
+			},
+		],
+	});
+});
+after(() => rmSync(folder, { recursive: true, force: true }));
+
+/** Half of the deaths come at a counted native call. The rest come by the clock, so also inside SQLite. */
+type Death = { calls: number | null; afterMs: number };
+
+const deaths = (count: number, seed: number): Death[] =>
+	fc
+		.sample(fc.noBias(fc.integer({ min: 1, max: 24 })), { numRuns: count, seed })
+		.map((point, index) => ({ calls: index % 2 ? point : null, afterMs: point - 1 }));
+
+/** Starts the app, checks what it opened, and lets it work until it dies. Without a death it only checks. */
+async function live(disk: string, ledger: Ledger, plan: Omit<Orders, "facts" | "calls">, death?: Death) {
+	const child = spawn(process.execPath, [bundle, jpeg], {
+		env: { ...process.env, HEARTH_TEST_DISK: disk, NODE_PATH: path.join(PROJECT_ROOT, "node_modules") },
+		stdio: ["pipe", "pipe", "inherit"],
+		timeout: 120_000,
+	});
+	const closed = once(child, "close");
+	const kill = () => child.kill("SIGKILL");
+	let timer: NodeJS.Timeout | undefined;
+	try {
+		for await (const line of createInterface(child.stdout)) {
+			const report: Report = JSON.parse(line);
+			if (report === "started") {
+				ledger.compare(inspect(path.join(disk, "0")));
+				if (!death) break;
+				const orders: Orders = { ...plan, facts: [...ledger.facts], calls: death.calls };
+				child.stdin.write(`${JSON.stringify(orders)}\n`);
+				continue;
+			}
+			ledger.note(report);
+			if (death?.calls === null && "begun" in report && report.begun.work === plan.aim)
+				timer ??= setTimeout(kill, death.afterMs);
+		}
+		if (death) await closed;
+	} finally {
+		clearTimeout(timer);
+		kill();
+	}
+	assert.deepEqual(await closed, [null, "SIGKILL"], "The app ended by itself");
+}
+
+/** One install, killed again and again. Gives the work that each kill cut off. */
+async function killRepeatedly(count: number, seed: number, dropsTransactions = false): Promise<Work[][]> {
+	const disk = mkdtempSync(path.join(folder, "disk-"));
+	const ledger = new Ledger();
+	const cutOff: Work[][] = [];
+	for (const [round, death] of [...deaths(count, seed), undefined].entries()) {
+		await live(disk, ledger, { round, aim: WORK[round % WORK.length] ?? "stream", dropsTransactions }, death);
+		if (death) cutOff.push([...ledger.inFlight.values()].map(({ work }) => work));
+	}
+	return cutOff;
+}
+
+test("killed at 200 random points, the app reopens with all that it acknowledged and nothing half done", async (t) => {
+	const kills = (await Promise.all([killRepeatedly(100, 1), killRepeatedly(100, 2)])).flat();
+	assert.equal(kills.length, 200);
+	for (const work of WORK) {
+		const count = kills.filter((cutOff) => cutOff.includes(work)).length;
+		t.diagnostic(`${work}: cut off by ${count} kills`);
+		assert.ok(count >= 10, `Only ${count} kills fell in ${work}`);
+	}
+});
+
+test("control: without transactions, the same checks fail", async () => {
+	await assert.rejects(killRepeatedly(100, 1, true), /Found /);
+});

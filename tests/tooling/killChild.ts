@@ -1,0 +1,120 @@
+import { once } from "node:events";
+import { readFileSync, writeSync } from "node:fs";
+import { createInterface } from "node:readline";
+import { setTimeout } from "node:timers/promises";
+import { ExportWriter } from "@/src/backup/ExportWriter";
+import { EntryEditor } from "@/src/diary/EntryEditor";
+import { STAND_IN_REPLY } from "@/src/engine/standIn";
+import { type Services, startServices } from "@/src/services";
+import { chat, entry, importInto, message, photo } from "../native/backupKit";
+import { fakePicker } from "../native/fakes/expo-image-picker";
+import type { Orders, Report, Work } from "./killLedger";
+import { fuse, model } from "./killNative";
+
+// Starts the app, waits for its orders, then uses a chat and the diary at once until it is killed.
+
+const KEPT = 4;
+const jpeg = readFileSync(process.argv[2] ?? "");
+const tell = (report: Report) => writeSync(1, `${JSON.stringify(report)}\n`);
+
+let orders: Orders;
+let facts: string[];
+let steps = 0;
+
+/** Reports a change, and returns the function that reports its acknowledgement. */
+function begin(work: Work, adds: string[], removes: string[] = []): () => void {
+	const step = ++steps;
+	tell({ begun: { work, adds, removes }, step });
+	if (work === orders.aim && orders.calls) fuse.calls = Math.min(fuse.calls, orders.calls);
+	return () => {
+		facts = [...facts.filter((fact) => !removes.includes(fact)), ...adds];
+		tell({ acknowledged: step });
+	};
+}
+
+async function change(work: Work, adds: string[], removes: string[], run: () => Promise<unknown>) {
+	const acknowledge = begin(work, adds, removes);
+	await run();
+	acknowledge();
+}
+
+/** Deletes the oldest chats, or entries, so that the data stays small. */
+async function prune(prefix: string, remove: (id: string) => Promise<void>) {
+	const ids = new Set(facts.map((fact) => fact.split(" ")[0] ?? "").filter((id) => id.startsWith(prefix)));
+	for (const id of [...ids].slice(0, -KEPT)) {
+		const about = facts.filter((fact) => fact.startsWith(`${id} `));
+		await change("delete", [], about, () => remove(id));
+	}
+}
+
+async function converse({ chats }: Services, id: string) {
+	const session = chats.session(id);
+	await chats.withDraft(id, async (draft) => draft.type("What is this?"));
+	await change("autosave", [`${id} draft What is this?`], [], () => session.draft.flush());
+	await change("attach", [`${id} photo`], [], () => session.draft.pick("gallery"));
+	const asked = begin("stream", [`${id} chat`, `${id} user What is this?`], [`${id} draft What is this?`]);
+	const sending = session.send();
+	// The question is acknowledged when it shows in the chat.
+	await new Promise((resolve) => session.transcript.state.subscribe(resolve));
+	asked();
+	await change("stream", [`${id} assistant ${STAND_IN_REPLY}`], [], () => sending);
+}
+
+async function importOne(app: Services, id: string) {
+	const [chatId, entryId] = [`chat-${id}`, `imported-${id}`];
+	const pieces: Uint8Array[] = [];
+	const writer = new ExportWriter((bytes) => void pieces.push(bytes.slice()), new Date());
+	for (const owner of [chatId, entryId]) {
+		const { jpeg: _, ...record } = photo(owner, jpeg);
+		writer.addPhoto(record, jpeg);
+	}
+	writer.addChat(chat(chatId));
+	writer.addMessage(message(chatId, { conversationId: chatId, text: "Hello", attachmentId: chatId }));
+	writer.addEntry(entry(entryId, { body: "Rain", attachmentId: entryId }));
+	writer.end();
+	const adds = [`${chatId} chat`, `${chatId} user Hello`, `${chatId} photo`, `${entryId} entry Rain`];
+	await change("import", [...adds, `${entryId} photo`], [], () => importInto(app, Buffer.concat(pieces)));
+}
+
+async function useChats(app: Services) {
+	for (let turn = 0; ; turn++) {
+		const id = `${orders.round}-${turn}`;
+		await prune("chat", (old) => app.chats.remove(old));
+		await prune("imported", (old) => app.storage.entries.remove(old));
+		if (orders.aim !== "import") await converse(app, `chat-${id}`);
+		await importOne(app, `${id}i`);
+	}
+}
+
+async function useDiary(app: Services) {
+	for (let turn = 0; ; turn++) {
+		const id = `entry-${orders.round}-${turn}`;
+		const editor = new EntryEditor(id, app);
+		await editor.load();
+		let before: string[] = [];
+		// The last is longer than a page of the database.
+		for (const body of ["A heron", "A grey heron. ".repeat(400)]) {
+			editor.edit({ body });
+			await change("autosave", [`${id} entry ${body}`], before, () => editor.save());
+			before = [`${id} entry ${body}`];
+		}
+		await change("attach", [`${id} photo`], [], () => editor.pick("gallery"));
+		await prune("entry", (old) => app.storage.entries.remove(old));
+	}
+}
+
+async function main() {
+	model.tokenMs = 1;
+	fakePicker.next = { bytes: jpeg };
+	const app = await startServices();
+	while (app.engine.state.getState().status === "loading") await setTimeout(1);
+	tell("started");
+	orders = JSON.parse(String(await once(createInterface(process.stdin), "line")));
+	facts = orders.facts;
+	fuse.dropsTransactions = orders.dropsTransactions;
+	// It must not outlive a test that has died.
+	process.stdin.on("end", () => process.exit(1));
+	await Promise.all([useChats(app), useDiary(app)]);
+}
+
+void main();
