@@ -6,7 +6,7 @@ import { emptyTensor, type Levels, sampleRows } from "./sample";
 import { CELL, tilesAlong } from "./tiles";
 
 /** The detector's cost follows area, so the photo is scaled to an area and not to an edge. */
-const FIRST_LOOK_AREA = 864 * 640;
+const FIRST_LOOK_AREA = 750_000;
 /** A long screenshot or panorama is not squeezed below this; it is tiled instead. */
 const SHORTEST_SIDE = 544;
 const LARGEST_SCALE = 1.25;

@@ -2,11 +2,11 @@ import { type Box, type Point, smallestBox } from "./box";
 import type { Pause } from "./pace";
 
 const TEXT_PIXEL = 0.3;
-const TEXT_REGION = 0.6;
+const TEXT_REGION = 0.45;
 const THINNEST = 3;
 const ROWS_AT_ONCE = 64;
 /** The detector marks a line's shrunken core. This grows it back, in proportion to area over perimeter. */
-const GROWTH = 1.6;
+const GROWTH = 1.8;
 
 /** `certainty` is the detector's mean probability over the region. */
 export type Region = { box: Box; certainty: number };
