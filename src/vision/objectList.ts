@@ -30,8 +30,8 @@ export function parseObjects(reply: string, complete: boolean): { names: string[
 	const names = new Map<string, string>();
 	for (const name of found) {
 		const key = ` ${fold(name).replace(/(?:e?s|e)$/, "")}`;
-		// "Bear" after "grizzly bear" is the same bear.
-		const known = [...names.keys()].some((other) => other.endsWith(key));
+		// "Bear" and "grizzly bear" are the same bear.
+		const known = [...names.keys()].some((other) => other.endsWith(key) || key.endsWith(other));
 		if (!known) names.set(key, name.charAt(0).toUpperCase() + name.slice(1));
 	}
 	const enough = end >= 0 || names.size >= MOST_OBJECTS || found.length - names.size >= MOST_REPEATS;

@@ -30,7 +30,7 @@ const NOT_A_THING = new RegExp(
 		colou?r shade hue tone texture pattern design shape style finish appearance look size type kind variety mix
 		area side part edge end top bottom centre center middle surface line feature environment atmosphere space
 		hint tint choice portion layer sense manner feel amount quantity time representation household description list breakdown following simple white black red green blue brown yellow gr[ae]y small large
-		and or possibly likely probably it this they these those here there
+		and or possibly likely probably specifically it this they these those here there
 	`)})s?$`,
 	"i",
 );
@@ -42,27 +42,20 @@ function nameIn(phrase: string): string[] {
 	return usable ? [name] : [];
 }
 
-/** The things that a sentence brings in: "There is a cup on a saucer, and two spoons" names three. */
-export function namesInSentence(sentence: string): string[] {
-	return sentence
-		.split(INTRODUCES)
-		.slice(1)
-		.flatMap((phrase) => {
-			const run = ` ${phrase.replace(LEADING, "")}`.replace(ENDING, "");
-			// A comma may part two adjectives, and only a run that ends in "and" is surely a list of things.
-			if (/,.*, and\s/.test(run)) return run.split(",").flatMap(nameIn);
-			return run
-				.replace(/\s(?:and|or)\s*$/, "")
-				.split(",")
-				.flatMap(nameIn)
-				.slice(-1);
-		});
+function namesInPhrase(phrase: string): string[] {
+	const run = ` ${phrase.trim().replace(LEADING, "")}`.replace(ENDING, "");
+	// A comma may part two adjectives, and only a run that ends in "and" is surely a list of things.
+	if (/,.*, and\s/.test(run)) return run.split(",").flatMap(nameIn);
+	const parts = run.replace(/\s(?:and|or)\s*$/, "").split(",");
+	return parts.flatMap(nameIn).slice(-1);
 }
 
-/** The thing that a list's item is about: "**Cup**: white, on the table" names a cup. */
+/** The things that a sentence brings in: "There is a cup on a saucer, and two spoons" names three. */
+export const namesInSentence = (sentence: string): string[] =>
+	sentence.split(INTRODUCES).slice(1).flatMap(namesInPhrase);
+
+/** The thing that a list's item is about: "Cup: white, on the table" names a cup. A remark names nothing. */
 export function namesInItem(item: string): string[] {
 	const [heading = ""] = item.split(/:|\s[-–(]|\.(?:\s|$)/);
-	return /^(?:the|there|it)\b.*\b(?:is|are|has|have)\b/i.test(heading)
-		? namesInSentence(heading)
-		: heading.split(/,\s/).flatMap(nameIn);
+	return /^(?:the|there|it)\b.*\b(?:is|are|has|have)\b/i.test(heading) ? [] : namesInPhrase(heading);
 }

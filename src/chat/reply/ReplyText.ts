@@ -17,12 +17,12 @@ type Options = {
 /** Gathers a reply's tokens into the text to show. */
 export class ReplyText {
 	private raw = "";
-	private steer: string | undefined;
-	/** Set once the model should stop: it is looping, has named enough objects, or is to be steered. */
-	cut: "looped" | "listed" | "steering" | null = null;
+	private second: TaskPrompt | undefined;
+	/** Set once the model should stop: it is looping, has named enough objects, or is to be asked again. */
+	cut: "looped" | "listed" | "asking-again" | null = null;
 
 	constructor(private readonly options: Options) {
-		this.steer = options.prompt?.steer;
+		this.second = options.prompt?.second;
 	}
 
 	add(token: string): void {
@@ -32,27 +32,29 @@ export class ReplyText {
 	/** Sees whether the model should stop, and trims what it wrote past that point. */
 	check(): void {
 		if (this.cut) return;
-		const steerAt = this.steer ? TWO_SENTENCES.exec(this.raw)?.[0].length : undefined;
-		const end = steerAt ?? findLoop(this.raw);
+		const firstEnd = this.second ? TWO_SENTENCES.exec(this.raw)?.[0].length : undefined;
+		const end = firstEnd ?? findLoop(this.raw);
 		if (end !== null) {
 			this.raw = this.raw.slice(0, end);
-			this.cut = steerAt ? "steering" : "looped";
+			this.cut = firstEnd ? "asking-again" : "looped";
 		}
 		if (
-			!steerAt &&
+			!firstEnd &&
 			this.options.task === "objects" &&
 			(this.cut || parseObjects(this.marked(), false).enough)
 		)
 			this.cut = "listed";
 	}
 
-	/** Once, for a task that is steered: all that the model is to go on from. */
-	takeSteer(): string | null {
-		if (!this.steer) return null;
-		this.raw = this.raw.trim() + this.steer;
-		this.steer = undefined;
-		this.cut = null;
-		return this.raw;
+	/** Ends the first answer of a task that is asked twice, and gives the second prompt. */
+	beginSecond(): TaskPrompt | undefined {
+		const { second } = this;
+		if (second) {
+			this.raw = `${this.raw.trim()}\n${second.opening}`;
+			this.second = undefined;
+			this.cut = null;
+		}
+		return second;
 	}
 
 	text(complete: boolean): string {

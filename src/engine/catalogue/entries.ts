@@ -9,8 +9,8 @@ export type TaskPrompt = {
 	ask: string;
 	/** Words that the reply is made to start with. The user does not see them. */
 	opening: string;
-	/** Words that are put in the model's mouth after its first two sentences, to turn it to the task. */
-	steer?: string;
+	/** For a model that needs asking twice: its first two sentences are kept, and then it is asked this. */
+	second?: TaskPrompt;
 };
 
 /** Everything that differs between model families. No logic tests a model's name. */

@@ -20,7 +20,7 @@ export const smolVlm: ModelFamily = {
 			objects: {
 				ask: "List the objects in this image.",
 				opening: "",
-				steer: "\n\nThe main objects in the photo are:\n1.",
+				second: { ask: "What objects are in this photo?", opening: "The main objects in the photo are:\n1." },
 			},
 			"read-by-model": { ask: "What does the text in this image say?", opening: "The text reads:" },
 		},
