@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from "react";
-import { Platform, type TextInput, type TextInputKeyPressEvent, View } from "react-native";
+import { type TextInput, type TextInputKeyPressEvent, View } from "react-native";
+import { IS_PREVIEW } from "@/src/platform/isPreview";
 import { radius, space, themed } from "@/theme";
 import { Input } from "../ui/Input";
 
@@ -35,7 +36,7 @@ export function ComposerCard({ text, onChange, onSubmit, autoFocus, inputRef, ab
 				autoFocus={autoFocus}
 				value={text}
 				onChangeText={onChange}
-				onKeyPress={Platform.select({ web: sendOnEnter })}
+				onKeyPress={IS_PREVIEW ? sendOnEnter : undefined}
 				style={styles.input}
 			/>
 			<View style={styles.buttons}>{children}</View>

@@ -33,6 +33,7 @@ export async function withReports<T>(
 }
 
 function connect(): Promise<HostConnection> {
+	// biome-ignore lint/plugin: the preview's own host, which stands for the phone's native code
 	const socket = new WebSocket(`ws://${location.host}${SOCKET_PATH}`);
 	socket.binaryType = "arraybuffer";
 	const host = createBirpc<HostCalls, PageEvents>(

@@ -1,4 +1,2 @@
+// biome-ignore-all lint/plugin: this is the search client's way to the network
 export const request = (address: string, init: RequestInit) => fetch(address, { ...init, cache: "no-store" });
-
-/** So that the preview can be tried against a search service on the same machine. */
-export const ALLOWS_LOOPBACK = true;

@@ -1,6 +1,7 @@
 import { toByteArray } from "base64-js";
 import type { DrawingJob, ImageCodec, Size } from "./imageCodec";
 
+// biome-ignore lint/plugin: it reads the page's own blob addresses
 const readBlob = async (uri: string) => (await fetch(uri)).blob();
 
 function whiteCanvas({ width, height }: Size) {

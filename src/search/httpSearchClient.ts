@@ -1,3 +1,4 @@
+// biome-ignore lint/plugin: this is the search client
 import { request } from "@/src/platform/http";
 import { clipToUnits, oneLine } from "@/src/text/clip";
 import { parseResults } from "./parseResults";

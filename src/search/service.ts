@@ -1,10 +1,11 @@
 import { z } from "zod";
-import { ALLOWS_LOOPBACK } from "@/src/platform/http";
+import { IS_PREVIEW } from "@/src/platform/isPreview";
 
 export const QUERY = "{query}";
 export const KEY = "{key}";
 export const DEFAULT_HEADER = `Authorization: Bearer ${KEY}`;
 
+/** So that the preview can be tried against a search service on the same machine. */
 const LOOPBACK = /^http:\/\/(127\.0\.0\.1|localhost)(:\d+)?([/?]|$)/i;
 /** No user name before the host, and no question inside it: either would change where the key goes. */
 const SECURE = /^https:\/\/[^\s/?#@{}\\]+([/?]\S*)?$/i;
@@ -25,7 +26,7 @@ export const serviceSchema = z.object({
 		.trim()
 		.min(1, "Enter your search service’s address.")
 		.refine(
-			(address) => SECURE.test(address) || (ALLOWS_LOOPBACK && LOOPBACK.test(address)),
+			(address) => SECURE.test(address) || (IS_PREVIEW && LOOPBACK.test(address)),
 			"Enter an address that starts with https://",
 		)
 		.refine((address) => !address.includes(KEY), "The key goes in the header, not in the address."),
