@@ -1,7 +1,6 @@
-import { createStore } from "zustand/vanilla";
 import { fold } from "@/src/text/fold";
-import type { Database, Sql } from "./Database";
-import type { PhotoStore } from "./PhotoStore";
+import type { Sql } from "./Database";
+import { ListStore } from "./ListStore";
 import type { Conversation } from "./records";
 import { insertRow } from "./rows";
 
@@ -32,19 +31,7 @@ export function writeTitle(sql: Sql, id: string, title: string) {
 	);
 }
 
-export class ChatStore {
-	/** Counts the changes that a list of chats would show. */
-	readonly revision = createStore(() => 0);
-
-	constructor(
-		private readonly database: Database,
-		private readonly photos: PhotoStore,
-	) {}
-
-	changed(): void {
-		this.revision.setState((count) => count + 1);
-	}
-
+export class ChatStore extends ListStore {
 	find(id: string): Promise<Conversation | null> {
 		return this.database.read((sql) =>
 			sql.getFirstAsync<Conversation>(`SELECT ${COLUMNS} FROM conversations c WHERE id = ?`, [id]),

@@ -2,12 +2,13 @@ import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import PQueue from "p-queue";
 import { isCutShort } from "@/src/platform/databaseFile";
 import { causeOf, Refusal } from "@/src/refusal";
+import { flags } from "./flags";
 import { migrations } from "./migrations";
 
 export type Sql = Pick<SQLiteDatabase, "runAsync" | "getAllAsync" | "getFirstAsync" | "execAsync">;
 
 const FILE = "hearth.db";
-const REWRITE_UP_TO_BYTES = 8_000_000;
+const REWRITE_AT_ONCE_BYTES = 2_000_000;
 const DAMAGED = "Your data file is damaged. Hearth has left it as it is.";
 
 /**
@@ -62,22 +63,36 @@ export class Database {
 
 	/**
 	 * `secure_delete` zeroes a row, but not the copies that SQLite left when it moved the row between pages.
-	 * Only writing the file anew removes those, and that takes time and memory in step with its size.
+	 * Only writing the file anew removes those. That takes time in step with its size, so a large file is
+	 * marked, and waits for `rewriteIfOwed`.
 	 */
-	rewriteIfSmall(): Promise<void> {
-		return this.read(async (sql) => {
-			const used = await sql.getFirstAsync<{ bytes: number }>(
+	async rewriteSoon(): Promise<void> {
+		const used = await this.read((sql) =>
+			sql.getFirstAsync<{ bytes: number }>(
 				`SELECT (page_count - freelist_count) * page_size AS bytes
 				FROM pragma_page_count, pragma_freelist_count, pragma_page_size`,
-			);
-			if (!used || used.bytes > REWRITE_UP_TO_BYTES) return;
-			// It needs room, and a delete must work on a full disk.
-			await sql.execAsync("PRAGMA temp_store = MEMORY; VACUUM").catch(() => {});
-		});
+			),
+		);
+		// Both need room, and a delete must work on a full disk.
+		const owe = () => flags.set("rewriteOwed", "yes").catch(() => {});
+		await (used && used.bytes > REWRITE_AT_ONCE_BYTES ? owe() : this.rewrite().catch(owe));
+	}
+
+	/** For when nobody is waiting: in the background, or after a launch if the app never got there. */
+	async rewriteIfOwed(): Promise<void> {
+		if (!(await flags.get("rewriteOwed"))) return;
+		await this.rewrite();
+		await flags.clear("rewriteOwed");
 	}
 
 	close(): Promise<void> {
 		return this.queue.add(() => this.connection.closeAsync());
+	}
+
+	private rewrite(): Promise<void> {
+		return this.read((sql) =>
+			sql.execAsync("PRAGMA temp_store = MEMORY; VACUUM; PRAGMA wal_checkpoint(TRUNCATE)"),
+		);
 	}
 
 	private async prepare(usedBefore: () => Promise<boolean>): Promise<void> {

@@ -1,7 +1,7 @@
-import { createStore } from "zustand/vanilla";
 import { fold } from "@/src/text/fold";
-import type { Database, Sql } from "./Database";
-import { insertPhoto, type PhotoStore, parsePhoto, photoOf } from "./PhotoStore";
+import type { Sql } from "./Database";
+import { ListStore } from "./ListStore";
+import { insertPhoto, parsePhoto, photoOf } from "./PhotoStore";
 import type { Attachment, DiaryEntry } from "./records";
 import { upsertRow } from "./rows";
 
@@ -12,19 +12,7 @@ function writeEntry(sql: Sql, entry: DiaryEntry) {
 	return upsertRow(sql, "entries", "id", { ...entry, folded: fold(`${entry.title} ${entry.body}`) });
 }
 
-export class EntryStore {
-	/** Counts the changes that a list of entries would show. */
-	readonly revision = createStore(() => 0);
-
-	constructor(
-		private readonly database: Database,
-		private readonly photos: PhotoStore,
-	) {}
-
-	changed(): void {
-		this.revision.setState((count) => count + 1);
-	}
-
+export class EntryStore extends ListStore {
 	async find(id: string): Promise<StoredEntry | null> {
 		const row = await this.database.read((sql) =>
 			sql.getFirstAsync<DiaryEntry & { photo: string | null }>(

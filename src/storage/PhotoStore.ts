@@ -73,7 +73,7 @@ export class PhotoStore {
 		}));
 		await Promise.all([
 			...unused.map(({ filePath }) => photoFiles.remove(filePath)),
-			this.database.rewriteIfSmall(),
+			this.database.rewriteSoon(),
 			this.database.scrub(),
 			this.clearCopies(),
 		]);

@@ -8,6 +8,8 @@ export type Flags = {
 	/** The backend being loaded. Found at launch, it means that the load killed the process. */
 	loading: "gpu" | "cpu";
 	avoidGpu: "yes";
+	/** Something has been deleted from a large database, which has not been written anew since. */
+	rewriteOwed: "yes";
 	/** The screen that opened the camera or gallery, while that is open. */
 	picking: `${"chat" | "entry"} ${string}`;
 };

@@ -10,13 +10,14 @@ import { blankEntry } from "@/src/diary/entries";
 import { edge } from "@/src/edge";
 import { DEFAULT_HEADER } from "@/src/search/service";
 import type { Services } from "@/src/services";
+import { flags } from "@/src/storage/flags";
 import { fold } from "@/src/text/fold";
 import { drawSign } from "../support/drawImage";
 import { exportFrom } from "./backupKit";
 import { File, fakeDisk, Paths } from "./fakes/expo-file-system";
 import { fakePicker } from "./fakes/expo-image-picker";
 import { fakeKeychain } from "./fakes/expo-secure-store";
-import { openChat, phone, startApp } from "./phone";
+import { openChat, phone, startApp, until } from "./phone";
 
 const IN_PHOTO = "Quäkerstraße";
 /** The start of every JPEG. */
@@ -32,10 +33,10 @@ async function everything(): Promise<[string, Buffer][]> {
 			const inside = name.endsWith(".zip") ? Object.values(unzipSync(new Uint8Array(bytes))) : [];
 			return [bytes, ...inside].map((content): [string, Buffer] => [name, Buffer.from(content)]);
 		});
-	const flags = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+	const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 	return [
 		...files,
-		["AsyncStorage", Buffer.from(JSON.stringify(flags))],
+		["AsyncStorage", Buffer.from(JSON.stringify(stored))],
 		["keychain", Buffer.from(JSON.stringify([...fakeKeychain.items]))],
 	];
 }
@@ -93,8 +94,13 @@ test("T4: a deleted entry leaves no trace of its words, its earlier words or its
 	await expectErased(app, ["Zanzíbar", "Marmalade", "Xylophone", IN_PHOTO], () => editor.remove());
 });
 
-test("T4: entries that were edited and deleted among many others leave no trace", async () => {
+test.each([
+	["at once", 0],
+	["in a large diary, once the app has gone to the background", 80],
+])("T4: entries that were edited and deleted among many others leave no trace %s", async (_, longEntries) => {
 	const { storage } = await startApp();
+	for (let n = 0; n < longEntries; n++)
+		await storage.entries.save({ ...blankEntry(`long${n}`), body: "x".repeat(20_000) });
 	// With this seed SQLite moves a row between pages and leaves a copy, which `secure_delete` misses.
 	const steps = fc.sample(fc.noBias(fc.tuple(fc.nat(299), fc.nat(60))), { numRuns: 1500, seed: 2 });
 	for (const [id, length] of steps)
@@ -103,6 +109,9 @@ test("T4: entries that were edited and deleted among many others leave no trace"
 	const words = ids.map((id) => `Secret${id}x`);
 	expect(await found(words)).toEqual(words);
 	for (const id of ids) await storage.entries.remove(`${id}`);
+	expect(await flags.get("rewriteOwed")).toBe(longEntries ? "yes" : null);
+	phone.setState("background");
+	await until(async () => !(await flags.get("rewriteOwed")));
 	expect(await found(words)).toEqual([]);
 });
 

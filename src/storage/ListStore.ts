@@ -1,0 +1,18 @@
+import { createStore } from "zustand/vanilla";
+import type { Database } from "./Database";
+import type { PhotoStore } from "./PhotoStore";
+
+/** Records that a screen lists, and so must hear about when they change. */
+export abstract class ListStore {
+	/** Counts the changes that the list would show. */
+	readonly revision = createStore(() => 0);
+
+	constructor(
+		protected readonly database: Database,
+		protected readonly photos: PhotoStore,
+	) {}
+
+	changed(): void {
+		this.revision.setState((count) => count + 1);
+	}
+}
