@@ -37,8 +37,6 @@ export const palettes = { light, dark };
 export type Palette = typeof light;
 export type Tone = keyof Palette;
 
-export const glow = { orange: "#FF9E37", pink: "#FF5B91", sky: "#69B7FF", deep: "#0017C2" };
-
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { pill: 999, card: 26, bubble: 24, field: 18, notice: 16, image: 12 };
 export const size = { control: 48, target: 44 };

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import type { ViewStyle } from "react-native";
 import { radius, size, type Tone, usePalette } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Tappable, type TappableProps } from "./Tappable";
@@ -8,18 +8,16 @@ type Props = TappableProps & { icon: IconName; iconSize?: number; tone?: Tone; f
 export function IconButton({ icon, iconSize, tone, fill, style, ...rest }: Props) {
 	const colors = usePalette();
 	return (
-		<Tappable {...rest} style={[styles.round, fill && { backgroundColor: colors[fill] }, style]}>
+		<Tappable {...rest} style={[roundTarget, fill && { backgroundColor: colors[fill] }, style]}>
 			<Icon name={icon} size={iconSize} tone={tone} />
 		</Tappable>
 	);
 }
 
-const styles = StyleSheet.create({
-	round: {
-		width: size.target,
-		height: size.target,
-		borderRadius: radius.pill,
-		alignItems: "center",
-		justifyContent: "center",
-	},
-});
+export const roundTarget: ViewStyle = {
+	width: size.target,
+	height: size.target,
+	borderRadius: radius.pill,
+	alignItems: "center",
+	justifyContent: "center",
+};

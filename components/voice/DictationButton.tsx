@@ -5,8 +5,9 @@ import { useStore } from "zustand";
 import { useDictation } from "@/hooks/useDictation";
 import { haptics } from "@/src/platform/haptics";
 import type { Dictation } from "@/src/voice/Dictation";
-import { radius, size, themed } from "@/theme";
+import { themed } from "@/theme";
 import { Icon } from "../ui/Icon";
+import { roundTarget } from "../ui/IconButton";
 
 const CANCEL_DISTANCE = 70;
 
@@ -52,7 +53,7 @@ export function DictationButton({ onTranscript }: { onTranscript(text: string): 
 				role="button"
 				aria-label="Microphone"
 				accessibilityHint={active ? "Finishes the recording" : "Starts a recording"}
-				style={[styles.round, active && styles.active]}
+				style={[roundTarget, active && styles.active]}
 			>
 				<Icon name={active ? "mic" : "mic-outline"} tone={active ? "onInk" : "text"} />
 			</View>
@@ -60,13 +61,4 @@ export function DictationButton({ onTranscript }: { onTranscript(text: string): 
 	);
 }
 
-const useStyles = themed((colors) => ({
-	round: {
-		width: size.target,
-		height: size.target,
-		borderRadius: radius.pill,
-		alignItems: "center",
-		justifyContent: "center",
-	},
-	active: { backgroundColor: colors.ink },
-}));
+const useStyles = themed((colors) => ({ active: { backgroundColor: colors.ink } }));

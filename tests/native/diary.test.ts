@@ -6,6 +6,7 @@ import { drawSign } from "../support/drawImage";
 import { fakePicker } from "./fakes/expo-image-picker";
 import { lastPrompt, openChat, pause, phone, startApp, until } from "./phone";
 import { converse, launch, runAction, settle, tap, type } from "./screens";
+import { dictate, END, final } from "./voiceKit";
 
 const entries = () =>
 	phone.rows<{ title: string; body: string; mood: string }>(
@@ -171,4 +172,11 @@ test("T2: a streaming reply, an autosaving entry and the deletion of another cha
 	expect(phone.rows("SELECT conversationId, status FROM messages")).toEqual(
 		Array(2).fill({ conversationId: "chat", status: "done" }),
 	);
+});
+
+test("A2: dictation goes into the entry after what is typed", async () => {
+	await newEntry();
+	await type("Entry", "Shopping:");
+	await dictate(final("buy milk"), END);
+	await screen.findByDisplayValue("Shopping: buy milk");
 });

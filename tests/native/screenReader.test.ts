@@ -23,7 +23,9 @@ test("A1: with labels and actions alone: attach, read text, ask about an area, s
 	await screen.findByLabelText("Assistant: OPEN");
 
 	await tap("Photo");
-	fireEvent(await screen.findByTestId("stage"), "layout", { nativeEvent: { layout: { width: 390, height: 640 } } });
+	fireEvent(await screen.findByTestId("stage"), "layout", {
+		nativeEvent: { layout: { width: 390, height: 640 } },
+	});
 	await tap("Ask about this area");
 	await tap("Use this area");
 	await screen.findByLabelText("Pending photo");
