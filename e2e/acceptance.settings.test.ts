@@ -71,10 +71,7 @@ for (const { name, options, large } of VIEWS) {
 	test(`the diary, settings and search screens are accessible: ${name}`, async (t) => {
 		const page = await visit(t, { ...options, standIns: { search: {} } });
 		if (large) await enlargeText(page);
-		const check = async (screen: string) => {
-			await assertAccessible(page, screen);
-			if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${large}-${screen}.png` });
-		};
+		const check = (screen: string) => assertAccessible(page, screen);
 		await see(page, "No conversations yet");
 		await openTab(page, "Diary");
 		await check("empty diary");

@@ -17,10 +17,7 @@ for (const { name, options, large } of VIEWS) {
 			standIns: { model: { loadMs: 2500, reply }, reading, denied: ["camera"] },
 		});
 		if (large) await enlargeText(page);
-		const check = async (screen: string) => {
-			await assertAccessible(page, screen);
-			if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${large}-${screen}.png` });
-		};
+		const check = (screen: string) => assertAccessible(page, screen);
 		await page.getByRole("progressbar").waitFor();
 		await check("first launch");
 		await see(page, "No conversations yet");

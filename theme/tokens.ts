@@ -39,7 +39,7 @@ export type Tone = keyof Palette;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { pill: 999, card: 26, bubble: 24, field: 18, notice: 16, image: 12 };
-export const size = { control: 48, target: 44 };
+export const size = { control: 48, target: 44, widestPhone: 480 };
 
 export const typography = {
 	heading: { fontSize: 28, lineHeight: 34, fontWeight: "800", letterSpacing: -0.4 },

@@ -16,7 +16,7 @@ export function DiaryCard({ message, menu }: BubbleProps) {
 		<View style={styles.stack}>
 			<Tappable
 				{...menu.bubbleProps}
-				label={`Your diary entry: ${message.text}`}
+				label={`From your diary: ${message.text}`}
 				onPress={menu.open}
 				style={styles.card}
 			>

@@ -6,6 +6,8 @@ import { openLink } from "../ui/openLink";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
 
+const shortened = (url: string) => url.replace(/^https?:\/\/(www\.)?/i, "");
+
 /** What came of a reply's web search: the pages that the model was given, or why there were none. */
 export function Sources({ reply: { webResults, details } }: { reply: StoredMessage }) {
 	if (details.searchNotice)
@@ -20,7 +22,7 @@ export function Sources({ reply: { webResults, details } }: { reply: StoredMessa
 				<Tappable
 					key={`${index + 1} ${url}`}
 					role="link"
-					label={title}
+					label={`${index + 1}. ${title}, ${shortened(url)}`}
 					onPress={() => openLink(url)}
 					style={styles.source}
 				>
@@ -28,7 +30,7 @@ export function Sources({ reply: { webResults, details } }: { reply: StoredMessa
 						{index + 1}. {title}
 					</Text>
 					<Text variant="meta" tone="quiet" numberOfLines={1}>
-						{url.replace(/^https?:\/\/(www\.)?/i, "")}
+						{shortened(url)}
 					</Text>
 				</Tappable>
 			))}

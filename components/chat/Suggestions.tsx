@@ -19,12 +19,12 @@ const SUGGESTIONS: Suggestion[] = [
 	{
 		icon: "bulb-outline",
 		title: "Understand",
-		hint: "Anything, in plain words",
+		hint: "In plain words",
 		start: "Explain in simple terms ",
 	},
-	{ icon: "create-outline", title: "Write", hint: "A note, a reply, a plan", start: "Help me write " },
-	{ icon: "image-outline", title: "Ask a photo", hint: "What is in it, and where", photo: "gallery" },
-	{ icon: "scan-outline", title: "Scan text", hint: "A receipt, sign or page", photo: "camera" },
+	{ icon: "create-outline", title: "Write", hint: "A note or a plan", start: "Help me write " },
+	{ icon: "image-outline", title: "Ask a photo", hint: "What is in it", photo: "gallery" },
+	{ icon: "scan-outline", title: "Scan text", hint: "A bill or a sign", photo: "camera" },
 ];
 
 /** An empty chat. A tap starts a message, and never sends one. */
@@ -71,7 +71,9 @@ const useStyles = themed((colors) => ({
 	grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
 	card: {
 		flexGrow: 1,
-		flexBasis: "45%",
+		// Two to a row, until large text needs the whole width.
+		minWidth: "48.5%",
+		maxWidth: "100%",
 		padding: space.lg,
 		gap: space.xs,
 		borderRadius: radius.bubble,

@@ -49,7 +49,10 @@ export function EntryScreen({ id }: { id: string }) {
 							placeholder="Title"
 							maxLength={TITLE_LIMIT.entry}
 							value={entry.title}
-							onChangeText={(title) => editor.edit({ title })}
+							multiline
+							scrollEnabled={false}
+							submitBehavior="blurAndSubmit"
+							onChangeText={(title) => editor.edit({ title: title.replaceAll("\n", " ") })}
 							style={styles.title}
 						/>
 						<Choice

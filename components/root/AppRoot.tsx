@@ -1,10 +1,13 @@
 import { SplashScreen } from "expo-router";
 import { useEffect } from "react";
+import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { ServicesContext } from "@/hooks/useServices";
 import { useStartup } from "@/hooks/useStartup";
+import { IS_PREVIEW } from "@/src/platform/isPreview";
 import { explain } from "@/src/refusal";
+import { size } from "@/theme";
 import { OverlayHost } from "../ui/OverlayHost";
 import { Toasts } from "../ui/Toasts";
 import { Navigation } from "./Navigation";
@@ -29,7 +32,7 @@ export function AppRoot() {
 	}
 	return (
 		<ServicesContext value={startup.services}>
-			<GestureHandlerRootView>
+			<GestureHandlerRootView style={[styles.root, IS_PREVIEW && styles.phone]}>
 				<KeyboardProvider>
 					<ChosenTheme>
 						<Navigation />
@@ -41,3 +44,8 @@ export function AppRoot() {
 		</ServicesContext>
 	);
 }
+
+const styles = StyleSheet.create({
+	root: { flex: 1 },
+	phone: { maxWidth: size.widestPhone, marginHorizontal: "auto", boxShadow: "0 0 0 1px #80808040" },
+});

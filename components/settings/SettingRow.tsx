@@ -6,24 +6,27 @@ import { Text } from "../ui/Text";
 
 type Props = Omit<TappableProps, "children"> & { hint: string; tone?: Tone; children: ReactNode };
 
-/** A title and a hint, with `children` at the end of the row. */
+/** A title that can be pressed, with `children` at the end of its row and a hint beneath. */
 export function SettingRow({ hint, tone, children, ...press }: Props) {
 	return (
-		<Tappable {...press} accessibilityHint={hint} style={styles.row}>
-			<View style={styles.words}>
-				<Text variant="strong" tone={tone}>
+		<View style={styles.item}>
+			<Tappable {...press} style={styles.row}>
+				<Text variant="strong" tone={tone} style={styles.title}>
 					{press.label}
 				</Text>
-				<Text variant="small" tone="quiet">
-					{hint}
-				</Text>
-			</View>
-			{children}
-		</Tappable>
+				{children}
+			</Tappable>
+			<Text variant="small" tone="quiet" style={styles.hint}>
+				{hint}
+			</Text>
+		</View>
 	);
 }
 
+// The row is taller than its title, for the thumb's sake, and the margins take that back for the eye's.
 const styles = StyleSheet.create({
+	item: { marginTop: -space.sm },
 	row: { minHeight: size.target, flexDirection: "row", alignItems: "center", gap: space.md },
-	words: { flex: 1 },
+	title: { flex: 1 },
+	hint: { marginTop: -6, paddingRight: space.xxl, pointerEvents: "none" },
 });

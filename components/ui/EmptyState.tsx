@@ -9,7 +9,7 @@ type Props = { icon: IconName; title: string; hint: string; children?: ReactNode
 
 export function EmptyState({ icon, title, hint, children }: Props) {
 	return (
-		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+		<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
 			<View style={styles.emblem}>
 				<Glow size={220} strength={0.45} />
 				<Icon name={icon} size={44} />

@@ -3,7 +3,7 @@ import { Platform, ScrollView, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { radius, space, themed } from "@/theme";
+import { radius, size, space, themed } from "@/theme";
 import { Icon } from "./Icon";
 import { Input } from "./Input";
 import { closeOverlay, type MenuItem } from "./overlays";
@@ -88,6 +88,9 @@ const useStyles = themed((colors) => ({
 	sheet: {
 		zIndex: 1,
 		marginTop: "auto",
+		alignSelf: "center",
+		width: "100%",
+		maxWidth: size.widestPhone,
 		maxHeight: "85%",
 		borderTopLeftRadius: radius.card,
 		borderTopRightRadius: radius.card,

@@ -6,6 +6,8 @@ import type { Page } from "playwright-core";
 export async function assertAccessible(page: Page, screen: string): Promise<void> {
 	// Entry animations change colours and places until they end.
 	await page.waitForTimeout(350);
+	const folder = process.env.HEARTH_SCREENSHOTS;
+	if (folder) await page.screenshot({ path: `${folder}/${page.viewportSize()?.width} ${screen}.png` });
 	await page.evaluate(axe.source);
 	const violations = await page.evaluate(async () => {
 		const { violations } = await (globalThis as unknown as { axe: typeof axe }).axe.run();

@@ -104,7 +104,7 @@ test("the key is masked and can be tested and removed; sources are listed; offli
 	await tap("Search in new chats");
 	await toNewChat();
 	await converse("Weather?");
-	expect(screen.getByRole("link", { name: "Forecast" })).toBeOnTheScreen();
+	expect(screen.getByRole("link", { name: "1. Forecast, weather.example/today" })).toBeOnTheScreen();
 	await act(async () => setConnected(false));
 	expect(screen.getByLabelText("Web search")).toBeDisabled();
 	expect(screen.getByText("Offline")).toBeOnTheScreen();
