@@ -1,11 +1,18 @@
-import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import {
+	openDatabaseAsync,
+	type SQLiteBindValue,
+	type SQLiteDatabase,
+	type SQLiteRunResult,
+} from "expo-sqlite";
 import PQueue from "p-queue";
 import { isCutShort } from "@/src/platform/databaseFile";
 import { causeOf, Refusal } from "@/src/refusal";
 import { flags } from "./flags";
 import { migrations } from "./migrations";
 
-export type Sql = Pick<SQLiteDatabase, "runAsync" | "getAllAsync" | "getFirstAsync" | "execAsync">;
+export type Sql = Pick<SQLiteDatabase, "getAllAsync" | "getFirstAsync" | "execAsync"> & {
+	runAsync(source: string, values?: SQLiteBindValue[]): Promise<SQLiteRunResult>;
+};
 
 const FILE = "hearth.db";
 const REWRITE_AT_ONCE_BYTES = 2_000_000;
@@ -18,7 +25,21 @@ const DAMAGED = "Your data file is damaged. Hearth has left it as it is.";
 export class Database {
 	private readonly queue = new PQueue({ concurrency: 1 });
 
-	private constructor(private readonly connection: SQLiteDatabase) {}
+	private readonly sql: Sql;
+
+	private constructor(private readonly connection: SQLiteDatabase) {
+		this.sql = {
+			execAsync: connection.execAsync.bind(connection),
+			getAllAsync: connection.getAllAsync.bind(connection),
+			getFirstAsync: connection.getFirstAsync.bind(connection),
+			// On iOS a text ends at its first NUL, and all that followed would be lost.
+			runAsync: (source, values = []) =>
+				connection.runAsync(
+					source,
+					values.map((value) => (typeof value === "string" ? value.replaceAll("\0", "") : value)),
+				),
+		};
+	}
 
 	/**
 	 * Rejects, leaving the file as it is, when it is damaged or comes from a newer release. An empty file looks
@@ -37,7 +58,7 @@ export class Database {
 	}
 
 	read<T>(query: (sql: Sql) => Promise<T>): Promise<T> {
-		return this.queue.add(() => query(this.connection)).catch(refuse);
+		return this.queue.add(() => query(this.sql)).catch(refuse);
 	}
 
 	/** All of `change` is stored, or none of it. */

@@ -20,7 +20,7 @@ const ENDING = new RegExp(
 		down through across that which who whose where while but yet is are was were has have can appears? seems?
 		made set placed positioned situated located parked mounted attached filled covered displayed resting sitting
 		standing lying walking hanging holding wearing showing featuring containing traveling floating visible running
-		consisting painted printed written used contains includes
+		during surrounded consisting painted printed written used contains includes
 	`)})\\b.*`,
 	"is",
 );
@@ -29,6 +29,7 @@ const NOT_A_THING = new RegExp(
 		image photo photograph scene setting background foreground view close-up object item thing element detail
 		colou?r shade hue tone texture pattern design shape style finish appearance look size type kind variety mix
 		area side part edge end top bottom centre center middle surface line feature environment atmosphere space
+		being series way season terrain backdrop experience application
 		hint tint choice portion layer sense manner feel amount quantity time representation household description list breakdown following simple white black red green blue brown yellow gr[ae]y small large
 		and or possibly likely probably specifically it this they these those here there
 	`)})s?$`,

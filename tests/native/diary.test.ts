@@ -180,3 +180,8 @@ test("A2: dictation goes into the entry after what is typed", async () => {
 	await dictate(final("buy milk"), END);
 	await screen.findByDisplayValue("Shopping: buy milk");
 });
+
+test("a pasted NUL, at which iOS would end the text, is left out and the rest is kept", async () => {
+	await (await startApp()).storage.entries.save({ ...blankEntry(), body: "before\0 after" });
+	expect(entries()[0]?.body).toBe("before after");
+});
