@@ -20,7 +20,7 @@ export function ReplyFooter({ message, last, menu }: BubbleProps) {
 					{ending}
 				</Text>
 			)}
-			{photoNotes(message).map((note) => (
+			{photoNotes(message, last).map((note) => (
 				<Text key={note} variant="meta" tone="quiet" style={styles.note}>
 					{note}
 				</Text>

@@ -23,9 +23,12 @@ export function endingNote({ status, details }: StoredMessage): string | undefin
 	return details.ending && ENDINGS[details.ending];
 }
 
-/** The quiet lines under a reply about a photo. */
-export function photoNotes({ text, details }: StoredMessage): string[] {
-	if (!details.photoId || !text) return [];
+/**
+ * The quiet lines under a reply about a photo. A reply that only may be about one has them while it is the
+ * last, so that they do not stand under all the rest of a chat that has moved on.
+ */
+export function photoNotes({ text, details }: StoredMessage, last: boolean): string[] {
+	if (!details.photoId || !text || (details.earlierPhoto && !last)) return [];
 	return [
 		...(details.task === "read-by-model"
 			? ["Read by the assistant and not the text reader, so it may be inexact."]

@@ -47,5 +47,5 @@ export function AppRoot() {
 
 const styles = StyleSheet.create({
 	root: { flex: 1 },
-	phone: { maxWidth: size.widestPhone, marginHorizontal: "auto", boxShadow: "0 0 0 1px #80808040" },
+	phone: { width: "100%", maxWidth: size.widestPhone, alignSelf: "center", boxShadow: "0 0 0 1px #80808040" },
 });

@@ -30,6 +30,8 @@ const messageDetailsSchema = z.object({
 	task: photoTaskSchema.optional(),
 	/** The photo that a task is about, or that a reply had in view. */
 	photoId: id.optional(),
+	/** On a reply: its question had no photo, and one from an earlier turn was still in view. */
+	earlierPhoto: z.boolean().optional(),
 	/** Why a reply ended before the model had finished. */
 	ending: z.enum(["capped", "looped"]).optional(),
 	error: z.string().optional(),

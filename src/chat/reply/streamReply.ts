@@ -30,6 +30,7 @@ export async function streamReply(job: ReplyJob, subject: Attachment | null): Pr
 	async function ask(words: Omit<Asked, "photo">, written?: string) {
 		const plan = await abortable(planFor(job, subject, words, written), signal);
 		reply.details.photoId = plan.image?.photo.id;
+		if (plan.image && !subject) reply.details.earlierPhoto = true;
 		if (reply.webResults?.length) reply.details.shortened = plan.results?.shortened ?? true;
 		// Stored as the model is given it, so that the next prompt extends this one.
 		if (job.tool) job.tool.text = plan.results?.turn.text ?? "";
