@@ -30,7 +30,7 @@ test("the linter refuses the network, the console and an import against the laye
 	for (const [file, code, message] of BREACHES) {
 		mkdirSync(path.join(folder, path.dirname(file)), { recursive: true });
 		writeFileSync(path.join(folder, file), code);
-		const { status, stderr } = spawnSync(packageBinary("biome"), ["lint", "--vcs-enabled=false", file], {
+		const { status, stderr } = spawnSync(packageBinary("biome"), ["lint", file], {
 			cwd: folder,
 			encoding: "utf8",
 		});
