@@ -131,3 +131,14 @@ test("edit asks before later messages go; regenerate, continue and retry each gi
 	await tap(page, "Speed and context");
 	await see(page, /Context \d+% full/);
 });
+
+test("a page waits for the database while the one before it is still letting go", async (t) => {
+	const first = await visit(t);
+	await newChat(first);
+	await converse(first, "Still here");
+	const second = await first.context().newPage();
+	await second.goto(first.url());
+	await second.waitForTimeout(1000);
+	await first.close();
+	await button(second, "You: Still here").waitFor();
+});

@@ -42,3 +42,6 @@ export function isCutShort(name: string): boolean {
 	for (let page = whole + 1; page <= pageCount; page++) if (!logged.has(page)) return true;
 	return false;
 }
+
+/** On a phone nothing else ever has the database open. */
+export const untilDatabaseIsFree = async (): Promise<void> => {};

@@ -5,7 +5,7 @@ import {
 	type SQLiteRunResult,
 } from "expo-sqlite";
 import PQueue from "p-queue";
-import { isCutShort } from "@/src/platform/databaseFile";
+import { isCutShort, untilDatabaseIsFree } from "@/src/platform/databaseFile";
 import { causeOf, Refusal } from "@/src/refusal";
 import { flags } from "./flags";
 import { migrations } from "./migrations";
@@ -47,6 +47,7 @@ export class Database {
 	 */
 	static async open(usedBefore: () => Promise<boolean>): Promise<Database> {
 		if (isCutShort(FILE)) throw new Refusal(DAMAGED);
+		await untilDatabaseIsFree();
 		const database = new Database(await openDatabaseAsync(FILE).catch(refuse));
 		try {
 			await database.prepare(usedBefore);
