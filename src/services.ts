@@ -18,9 +18,6 @@ import { openStorage } from "./storage/openStorage";
 import { Photos } from "./vision/Photos";
 import { Dictation } from "./voice/Dictation";
 
-/** By now the first screen has its data. */
-const SETTLED_AFTER_MS = 3000;
-
 export type Services = Awaited<ReturnType<typeof startServices>>;
 
 /** Wires the app together and starts loading the model. It resolves as soon as the screens can be used. */
@@ -45,12 +42,7 @@ export async function startServices() {
 	const chats = new Chats(parts);
 	const keeper = new ModelKeeper(parts, launched !== null);
 
-	// If it fails it is still owed, and is tried again.
-	const rewriteIfOwed = () => void storage.database.rewriteIfOwed().catch(() => {});
-	const afterLaunch = setTimeout(rewriteIfOwed, SETTLED_AFTER_MS);
-
 	const subscriptions = [
-		() => clearTimeout(afterLaunch),
 		keeper.start(),
 		device.onMemoryWarning(() => void engine.restVision().catch(() => {})),
 		onForegroundChange((foreground) => {
@@ -60,7 +52,8 @@ export async function startServices() {
 			engine.stop();
 			chats.flushDrafts().catch(report);
 			void storage.messages.saveHeld();
-			rewriteIfOwed();
+			// If it fails it is still owed, and is tried again next time.
+			storage.database.rewriteIfOwed().catch(() => {});
 		}),
 	];
 

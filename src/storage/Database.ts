@@ -100,7 +100,7 @@ export class Database {
 		await (used && used.bytes > REWRITE_AT_ONCE_BYTES ? owe() : this.rewrite().catch(owe));
 	}
 
-	/** For when nobody is waiting: in the background, or after a launch if the app never got there. */
+	/** For the background, where nobody is waiting: every read and write queues behind it. */
 	async rewriteIfOwed(): Promise<void> {
 		if (!(await flags.get("rewriteOwed"))) return;
 		await this.rewrite();
