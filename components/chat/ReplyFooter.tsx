@@ -73,5 +73,5 @@ function NextSteps({ reply }: { reply: StoredMessage }) {
 const styles = StyleSheet.create({
 	footer: { alignSelf: "stretch" },
 	note: { marginTop: space.xs, paddingHorizontal: space.md },
-	actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+	actions: { marginTop: 2, flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
 });
