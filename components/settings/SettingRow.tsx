@@ -27,6 +27,6 @@ export function SettingRow({ hint, tone, children, ...press }: Props) {
 const styles = StyleSheet.create({
 	item: { marginTop: -space.sm },
 	row: { minHeight: size.target, flexDirection: "row", alignItems: "center", gap: space.md },
-	title: { flex: 1 },
+	title: { flex: 1, minWidth: 0 },
 	hint: { marginTop: -6, paddingRight: space.xxl, pointerEvents: "none" },
 });
